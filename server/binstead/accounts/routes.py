@@ -1,0 +1,24 @@
+from flask import Response
+
+from binstead.accounts import service
+from binstead.accounts.schemas import UserUpdate
+from binstead.auth.schemas import User
+from binstead.auth.tokens import authenticate_user
+from binstead.blueprints import create_blueprint
+from binstead.responses import make_json_response
+
+blueprint = create_blueprint("accounts")
+
+
+@blueprint.get("/me", responses={200: User})
+def get_account() -> Response:
+    """Return the signed-in user."""
+    return make_json_response(User.model_validate(authenticate_user()))
+
+
+@blueprint.patch("/me", responses={200: User})
+def update_account(body: UserUpdate) -> Response:
+    """Change the display name."""
+    user = authenticate_user()
+    service.rename_user(user, body.display_name)
+    return make_json_response(User.model_validate(user))

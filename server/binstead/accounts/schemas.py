@@ -1,0 +1,5 @@
+from binstead.schemas import Name, RequestModel
+
+
+class UserUpdate(RequestModel):
+    display_name: Name
