@@ -45,7 +45,8 @@ def make_error_response(error: ApiError) -> Response:
 def raise_request_error(error: ValidationError) -> NoReturn:
     """Report the first validation error of a request's path, query string or body."""
     first_error = error.errors()[0]
-    if request.content_length and not isinstance(request.get_json(silent=True), dict):
+    expects_body = request.method in {"POST", "PUT", "PATCH"}
+    if expects_body and not isinstance(request.get_json(silent=True), dict):
         raise ApiError("malformedRequest", "body must be a JSON object sent as application/json")
     if not first_error["loc"]:
         raise ApiError("invalidField", first_error["msg"])
@@ -62,7 +63,8 @@ def handle_http_error(error: HTTPException) -> Response:
 
 
 def handle_database_outage(error: OperationalError | PoolTimeoutError) -> Response:
-    logger.error("database is unavailable: %s", error)
+    # Later lines can hold PostgreSQL's DETAIL, which quotes row values.
+    logger.error("database is unavailable: %s", str(error).splitlines()[0])
     return make_error_response(ApiError("databaseUnavailable", "database is unavailable; retry"))
 
 

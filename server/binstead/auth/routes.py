@@ -1,6 +1,7 @@
-from flask import Response, request
+from flask import Response
 
 from binstead.auth import service
+from binstead.auth.client_address import get_client_address
 from binstead.auth.schemas import CodeRequest, CodeVerification, Session
 from binstead.auth.tokens import read_token_hash, revoke_token
 from binstead.blueprints import SECURITY_SCHEME_NAME, create_blueprint
@@ -27,7 +28,3 @@ def sign_out() -> Response:
     """Revoke the request's session token."""
     revoke_token(read_token_hash())
     return make_empty_response()
-
-
-def get_client_address() -> str:
-    return request.remote_addr or ""
