@@ -1,0 +1,35 @@
+import pytest
+
+from binstead.database import db
+from dev.app import create_dev_app
+from dev.database import prepare_database
+
+
+@pytest.fixture
+def dev_client(app, settings):
+    dev_app = create_dev_app(settings.database_url, "http://localhost:8000")
+    yield dev_app.test_client()
+    with dev_app.app_context():
+        db.engine.dispose()
+
+
+def test_newest_message_in_the_mailbox_has_the_live_code(dev_client):
+    for _ in range(6):
+        dev_client.post("/auth/request", json={"email": "ann@example.com"})
+
+    messages = dev_client.get("/dev/mailbox?email=Ann@example.com").json
+
+    credentials = {"email": "ann@example.com", "code": messages[0]["subject"][:6]}
+    assert len(messages) == 6
+    assert dev_client.post("/auth/verify", json=credentials).status_code == 200
+
+
+def test_browser_can_read_the_sync_headers(dev_client):
+    response = dev_client.get("/health", headers={"Origin": "http://localhost:8081"})
+
+    assert {"ETag", "Farm-Revision"} <= set(response.access_control_expose_headers)
+
+
+def test_unreachable_database_exits_with_one_line(tmp_path):
+    with pytest.raises(SystemExit, match=r"\ACannot use PostgreSQL at .*\Z"):
+        prepare_database(f"postgresql:///binstead?host={tmp_path}")
