@@ -1,6 +1,6 @@
 """Settings, read from environment variables of the same names in upper case."""
 
-from pydantic import Field, HttpUrl, PositiveInt, SecretStr
+from pydantic import Field, HttpUrl, NonNegativeInt, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -16,6 +16,7 @@ class DatabaseSettings(EnvironmentSettings):
 class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     public_url: HttpUrl
+    trusted_proxy_count: NonNegativeInt = 0
 
     # Rate limits. The module that enforces each one defines its window.
     codes_per_email_limit: PositiveInt = 5

@@ -10,7 +10,9 @@ MESSAGE = MailMessage(recipient="ann@example.com", subject="Ferme Côté", body=
 
 
 def send_message(port, **overrides):
-    settings = SmtpSettings(host="127.0.0.1", port=port, sender="hello@example.com", **overrides)
+    settings = SmtpSettings(
+        smtp_host="127.0.0.1", smtp_port=port, smtp_sender="hello@example.com", **overrides
+    )
     SmtpMailer(settings).send_message(MESSAGE)
 
 
@@ -18,7 +20,7 @@ def send_message(port, **overrides):
 def test_message_arrives_unchanged(start_smtp_server, port, security):
     emails = start_smtp_server(security)
 
-    send_message(port, security=security)
+    send_message(port, smtp_security=security)
 
     [email] = emails
     assert (email["From"], email["To"]) == ("Binstead <hello@example.com>", MESSAGE.recipient)
@@ -28,7 +30,7 @@ def test_message_arrives_unchanged(start_smtp_server, port, security):
 def test_right_password_is_accepted(start_smtp_server, port):
     emails = start_smtp_server()
 
-    send_message(port, username="binstead", password="smtp-password")
+    send_message(port, smtp_username="binstead", smtp_password="smtp-password")
 
     assert len(emails) == 1
 
@@ -37,7 +39,7 @@ def test_wrong_password_is_an_outage(start_smtp_server, port):
     start_smtp_server()
 
     with pytest.raises(MailUnavailableError, match="SMTPAuthenticationError"):
-        send_message(port, username="binstead", password="wrong")
+        send_message(port, smtp_username="binstead", smtp_password="wrong")
 
 
 @pytest.mark.parametrize("security", ["starttls", "tls"])
@@ -45,7 +47,7 @@ def test_certificate_from_an_unknown_authority_is_refused(start_smtp_server, por
     start_smtp_server(security, authority=trustme.CA())
 
     with pytest.raises(MailUnavailableError, match="SSLCertVerificationError"):
-        send_message(port, security=security)
+        send_message(port, smtp_security=security)
 
 
 def test_certificate_for_another_host_is_refused(start_smtp_server, port):
@@ -69,6 +71,6 @@ def test_refused_connection_is_an_outage(port):
 
 def test_server_that_never_responds_times_out(port):
     with socket.create_server(("127.0.0.1", port)), pytest.raises(MailUnavailableError) as raised:
-        send_message(port, timeout_seconds=0.05)
+        send_message(port, smtp_timeout_seconds=0.05)
 
     assert "timed out" in str(raised.value.__cause__)
