@@ -13,6 +13,8 @@ from binstead.error_handlers import raise_request_error, register_error_handlers
 from binstead.json_provider import JsonProvider
 from binstead.mail.mailer import Mailer
 from binstead.settings import Settings
+from binstead.subscriptions import routes as subscription_routes
+from binstead.subscriptions.commands import refresh_subscriptions
 from binstead.subscriptions.verifier import ReceiptVerifier
 
 MAX_REQUEST_BYTES = 256 * 1024
@@ -21,6 +23,7 @@ BLUEPRINTS = [
     health.blueprint,
     auth_routes.blueprint,
     account_routes.blueprint,
+    subscription_routes.blueprint,
 ]
 
 
@@ -52,4 +55,5 @@ def create_app(settings: Settings, mailer: Mailer, receipt_verifier: ReceiptVeri
     # Flask-Compress rewrites a strong ETag, so routes set weak ones.
     Compress(app)
     register_error_handlers(app)
+    app.cli.add_command(refresh_subscriptions)
     return app

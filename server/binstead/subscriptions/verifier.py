@@ -9,11 +9,15 @@ Platform = Literal["ios", "android"]
 StoreEnvironment = Literal["production", "sandbox"]
 
 
-class InvalidReceiptError(Exception):
+class StoreError(Exception):
+    """The message never contains a receipt or a purchase token."""
+
+
+class InvalidReceiptError(StoreError):
     """The store rejects the receipt, or it is for another app or product."""
 
 
-class StoreUnavailableError(Exception):
+class StoreUnavailableError(StoreError):
     """The store gave no usable response: a timeout, quota, outage or credentials failure."""
 
 
@@ -36,6 +40,7 @@ class VerifiedPurchase:
     state: str
     # The end of the paid period, grace period included. None when the state grants no access.
     entitled_until: datetime | None
+    is_auto_renewing: bool = False
     # The user's billing account id, when the app passed one to the store.
     billing_account_id: UUID | None = None
     needs_acknowledgement: bool = False
@@ -43,10 +48,7 @@ class VerifiedPurchase:
 
 
 class ReceiptVerifier(Protocol):
-    """Each method can raise InvalidReceiptError or StoreUnavailableError.
-
-    Error messages never contain a receipt or a purchase token.
-    """
+    """Each method can raise InvalidReceiptError or StoreUnavailableError."""
 
     def verify_receipt(self, platform: Platform, receipt: str) -> VerifiedPurchase:
         """Return the current state of the subscription that `receipt` proves."""
