@@ -23,3 +23,4 @@ class Settings(DatabaseSettings):
     failures_per_email_limit: PositiveInt = 20
     sign_in_requests_per_address_limit: PositiveInt = 100
     invitations_per_user_limit: PositiveInt = 20
+    receipts_per_user_limit: PositiveInt = 60

@@ -6,6 +6,7 @@ from pydantic import HttpUrl, SecretStr
 
 from binstead.app import create_app
 from binstead.settings import Settings
+from dev import subscription_routes
 from dev.mailbox import DevMailbox
 from dev.receipt_verifier import DevReceiptVerifier
 
@@ -22,10 +23,12 @@ def create_dev_app(database_url: str, public_url: str) -> Flask:
         failures_per_email_limit=RELAXED_LIMIT,
         sign_in_requests_per_address_limit=RELAXED_LIMIT,
         invitations_per_user_limit=RELAXED_LIMIT,
+        receipts_per_user_limit=RELAXED_LIMIT,
     )
     mailbox = DevMailbox()
     app = create_app(settings, mailbox, DevReceiptVerifier())
     app.add_url_rule("/dev/mailbox", view_func=mailbox.list_messages)
+    app.register_api(subscription_routes.blueprint)
     # Only the browser preview needs CORS.
     CORS(
         app,

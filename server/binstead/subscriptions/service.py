@@ -9,7 +9,7 @@ from sqlalchemy import select
 from binstead.auth.models import UserRecord
 from binstead.auth.rate_limits import RateLimit
 from binstead.database import db
-from binstead.dependencies import get_receipt_verifier
+from binstead.dependencies import get_receipt_verifier, get_settings
 from binstead.errors import ApiError
 from binstead.subscriptions.entitlements import record_failure, record_purchase
 from binstead.subscriptions.models import SubscriptionRecord
@@ -24,8 +24,7 @@ from binstead.subscriptions.verifier import (
 
 logger = logging.getLogger(__name__)
 
-# All users share the stores' API quotas.
-MAX_VERIFICATIONS_PER_MINUTE = 60
+RATE_LIMIT_WINDOW = timedelta(minutes=1)
 
 
 @dataclass
@@ -36,9 +35,9 @@ class RefreshSummary:
 
 def verify_receipt(user: UserRecord, platform: Platform, receipt: str) -> None:
     """Bind the purchase to `user` and update `user.subscription_expires_at`."""
-    RateLimit(
-        "receipt verifications", str(user.id), MAX_VERIFICATIONS_PER_MINUTE, timedelta(minutes=1)
-    ).record_hit()
+    # All users share the stores' API quotas.
+    max_hits = get_settings().receipts_per_user_limit
+    RateLimit("receipts per user", str(user.id), max_hits, RATE_LIMIT_WINDOW).record_hit()
     checked_at = datetime.now(UTC)
     try:
         purchase = get_receipt_verifier().verify_receipt(platform, receipt)

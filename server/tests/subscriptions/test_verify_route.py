@@ -2,7 +2,6 @@ from datetime import timedelta
 
 import pytest
 
-from binstead.subscriptions import service
 from binstead.subscriptions.entitlements import record_purchase
 from binstead.subscriptions.schemas import MAX_RECEIPT_LENGTH
 from binstead.subscriptions.verifier import StoreUnavailableError
@@ -101,8 +100,8 @@ def test_invalid_field_is_named(buyer, field, value):
     assert response.json["field"] == field
 
 
-def test_verifications_are_rate_limited(subscriber, monkeypatch):
-    monkeypatch.setattr(service, "MAX_VERIFICATIONS_PER_MINUTE", 1)
+def test_verifications_are_rate_limited(subscriber, settings):
+    settings.receipts_per_user_limit = 1
 
     response = send_receipt(subscriber)
 
