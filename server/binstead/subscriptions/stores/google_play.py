@@ -27,6 +27,7 @@ PURCHASE_TOKEN_PATTERN = re.compile(r"[\w-][\w.-]*", re.ASCII)
 UNKNOWN_TOKEN_STATUSES = {HTTPStatus.BAD_REQUEST, HTTPStatus.NOT_FOUND, HTTPStatus.GONE}
 # CANCELED only means that auto-renewal is off: the paid period lasts until expiryTime.
 ENTITLED_STATES = {"ACTIVE", "IN_GRACE_PERIOD", "CANCELED"}
+UNENTITLED_STATES = {"PENDING", "PAUSED", "ON_HOLD", "EXPIRED", "PENDING_PURCHASE_CANCELED"}
 
 
 class GooglePlayVerifier:
@@ -44,6 +45,8 @@ class GooglePlayVerifier:
         subscription = self._fetch_subscription(purchase_token)
         line_item = self._get_line_item(subscription)
         state = subscription.subscription_state.removeprefix("SUBSCRIPTION_STATE_")
+        if state not in ENTITLED_STATES | UNENTITLED_STATES:
+            raise StoreUnavailableError(f"Google Play returned unknown subscriptionState {state}")
         environment: StoreEnvironment = (
             "production" if subscription.test_purchase is None else "sandbox"
         )
