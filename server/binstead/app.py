@@ -7,15 +7,22 @@ from flask_openapi3.openapi import OpenAPI
 from binstead import health
 from binstead.accounts import routes as account_routes
 from binstead.auth import routes as auth_routes
+from binstead.bins import routes as bin_routes
 from binstead.blueprints import SECURITY_SCHEME_NAME
 from binstead.database import db
 from binstead.error_handlers import raise_request_error, register_error_handlers
+from binstead.exports import routes as export_routes
+from binstead.farms import routes as farm_routes
+from binstead.grain_types import routes as grain_type_routes
 from binstead.json_provider import JsonProvider
+from binstead.ledger import routes as ledger_routes
 from binstead.mail.mailer import Mailer
 from binstead.settings import Settings
 from binstead.subscriptions import routes as subscription_routes
 from binstead.subscriptions.commands import refresh_subscriptions
 from binstead.subscriptions.verifier import ReceiptVerifier
+from binstead.truckloads import routes as truckload_routes
+from binstead.yards import routes as yard_routes
 
 MAX_REQUEST_BYTES = 256 * 1024
 
@@ -24,6 +31,13 @@ BLUEPRINTS = [
     auth_routes.blueprint,
     account_routes.blueprint,
     subscription_routes.blueprint,
+    farm_routes.blueprint,
+    yard_routes.blueprint,
+    bin_routes.blueprint,
+    grain_type_routes.blueprint,
+    ledger_routes.blueprint,
+    truckload_routes.blueprint,
+    export_routes.blueprint,
 ]
 
 

@@ -12,6 +12,8 @@ from dev.database import prepare_database
 from dev.receipt_verifier import DevReceiptVerifier
 from tests.mail_fakes import FakeMailer
 
+pytest_plugins = ["tests.farm_fixtures"]
+
 TEST_SETTINGS = Settings(
     database_url=os.environ.get("TEST_DATABASE_URL", "postgresql:///binstead_test"),
     secret_key="secret-key-that-only-the-tests-use",

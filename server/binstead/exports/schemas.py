@@ -1,0 +1,24 @@
+from typing import Annotated
+from zoneinfo import ZoneInfo, available_timezones
+
+from pydantic import BeforeValidator
+
+from binstead.schemas import RequestModel
+from binstead.truckloads.schemas import TruckloadFilter
+
+TIME_ZONE_NAMES = available_timezones()
+
+
+def check_time_zone_name(name: str) -> str:
+    """ZoneInfo opens its key as a file path, so a key such as "America" raises OSError."""
+    if name not in TIME_ZONE_NAMES:
+        raise ValueError("must be an IANA time zone name, such as America/Regina")
+    return name
+
+
+class ExportQuery(RequestModel):
+    time_zone: Annotated[ZoneInfo, BeforeValidator(check_time_zone_name)]
+
+
+class TruckloadExportQuery(TruckloadFilter, ExportQuery):
+    pass

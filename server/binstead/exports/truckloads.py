@@ -1,0 +1,77 @@
+"""The truckload log as CSV, oldest load first."""
+
+from collections.abc import Callable, Iterator
+from decimal import Decimal
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from binstead.exports.csv_format import Cell, generate_csv
+from binstead.exports.schemas import TruckloadExportQuery
+from binstead.ledger.queries import SELECT_ENTRIES
+from binstead.ledger.schemas import Direction, Truckload
+from binstead.statements import execute_statement
+from binstead.truckloads.log import LOG_ORDER, build_log_condition
+
+# Rows come from a server-side cursor in batches of this size, so memory use is constant.
+BATCH_ROW_COUNT = 500
+
+
+def generate_truckloads_csv(farm_id: UUID, query: TruckloadExportQuery) -> Iterator[str]:
+    statement = SELECT_ENTRIES.where(build_log_condition(farm_id, query)).order_by(*LOG_ORDER)
+    with execute_statement(statement.execution_options(yield_per=BATCH_ROW_COUNT)) as rows:
+        yield from generate_csv(
+            _build_columns(query.time_zone), map(Truckload.model_validate, rows)
+        )
+
+
+def _build_columns(time_zone: ZoneInfo) -> dict[str, Callable[[Truckload], Cell]]:
+    return {
+        f"Date and time ({time_zone})": lambda load: load.occurred_at.astimezone(time_zone),
+        "Type": _get_type,
+        "Bin": lambda load: load.bin_name,
+        "Grain": lambda load: load.grain_type,
+        # A load's bushels are in exactly one of these columns, so each column's sum is true.
+        "In (bu)": lambda load: _get_bushels(load, "In"),
+        "Out (bu)": lambda load: _get_bushels(load, "Out"),
+        "Moved in (bu)": lambda load: _get_bushels(load, "Moved in"),
+        "Moved out (bu)": lambda load: _get_bushels(load, "Moved out"),
+        "Voided (bu)": lambda load: _get_bushels(load, "Voided"),
+        "Moisture (%)": lambda load: load.moisture_pct,
+        "From": lambda load: _get_counterparty(load, "in"),
+        "To": lambda load: _get_counterparty(load, "out"),
+        "Ticket": lambda load: load.ticket_no,
+        "Gross (lb)": lambda load: load.gross_lb,
+        "Tare (lb)": lambda load: load.tare_lb,
+        "Net (lb)": lambda load: _get_net_weight(load, load.gross_lb, load.tare_lb, load.net_lb),
+        "Gross (kg)": lambda load: load.gross_kg,
+        "Tare (kg)": lambda load: load.tare_kg,
+        "Net (kg)": lambda load: _get_net_weight(load, load.gross_kg, load.tare_kg, load.net_kg),
+        "Test weight (lb/bu)": lambda load: load.test_weight_lb_per_bu,
+        "Logged by": lambda load: load.logged_by_name if load.logged_by else "Former member",
+        "Note": lambda load: load.note,
+        "Void reason": lambda load: load.void_reason,
+    }
+
+
+def _get_type(load: Truckload) -> str:
+    load_type = f"moved {load.direction}" if load.transfer_id else load.direction
+    return f"Voided {load_type}" if load.status == "voided" else load_type.capitalize()
+
+
+def _get_bushels(load: Truckload, type_prefix: str) -> Decimal | None:
+    return load.bushels if _get_type(load).startswith(type_prefix) else None
+
+
+def _get_counterparty(load: Truckload, direction: Direction) -> str | None:
+    if load.direction != direction:
+        return None
+    return load.transfer_counterpart.bin_name if load.transfer_counterpart else load.counterparty
+
+
+def _get_net_weight(
+    load: Truckload, gross: Decimal | None, tare: Decimal | None, net: Decimal | None
+) -> Decimal | None:
+    """A voided load has no net weight, so that the column's sum is true."""
+    if load.status == "voided":
+        return None
+    return net if gross is None or tare is None else gross - tare

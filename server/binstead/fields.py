@@ -1,0 +1,31 @@
+"""Request field types that several farm resources share."""
+
+from datetime import UTC, datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, AwareDatetime, Field
+
+from binstead.schemas import JsonDecimal, RequestModel
+
+MAX_QUANTITY = 10_000_000
+MIN_OCCURRED_AT = datetime(1970, 1, 1, tzinfo=UTC)
+
+
+def clamp_to_now(value: datetime) -> datetime:
+    """A phone's clock can run ahead of the server's."""
+    return min(value, datetime.now(UTC)).astimezone(UTC)
+
+
+# Bushels, pounds or kilograms.
+Quantity = Annotated[JsonDecimal, Field(ge=0, le=MAX_QUANTITY, decimal_places=1)]
+PositiveQuantity = Annotated[Quantity, Field(gt=0)]
+MoisturePct = Annotated[JsonDecimal, Field(ge=0, le=40, decimal_places=4)]
+TestWeight = Annotated[JsonDecimal, Field(ge=1, le=100, decimal_places=2)]
+OccurredAt = Annotated[AwareDatetime, Field(ge=MIN_OCCURRED_AT), AfterValidator(clamp_to_now)]
+# Blank text is stored as null.
+ShortText = Annotated[str | None, Field(max_length=60), AfterValidator(lambda text: text or None)]
+
+
+class IdPath(RequestModel):
+    id: UUID

@@ -1,0 +1,59 @@
+"""Adjustments: entries that set a bin's amount, grain or moisture directly."""
+
+from dataclasses import asdict
+from decimal import Decimal
+from uuid import UUID
+
+from binstead.bins.models import BinRecord
+from binstead.errors import ApiError
+from binstead.farms.access import Actor
+from binstead.ledger.models import LedgerEntryRecord
+from binstead.ledger.queries import fetch_entry
+from binstead.ledger.schemas import Adjustment, SetMoistureCreate, SetStockCreate
+from binstead.ledger.service import append_entry, resolve_entry_target
+from binstead.ledger.stock import EMPTY_STOCK, Stock
+
+
+def create_adjustment(
+    actor: Actor, bin_id: UUID, request: SetStockCreate | SetMoistureCreate
+) -> Adjustment:
+    if request.kind == "setStock":
+        bin_record, values = _resolve_set_stock(actor, bin_id, request)
+    else:
+        bin_record, values = _resolve_set_moisture(actor, bin_id, request)
+    entry = LedgerEntryRecord(
+        **asdict(values),
+        id=request.id,
+        farm_id=actor.farm_id,
+        bin_id=bin_id,
+        kind=request.kind,
+        occurred_at=request.occurred_at,
+        logged_by=actor.user_id,
+    )
+    append_entry(actor, bin_record, entry)
+    return fetch_entry(Adjustment, entry.id)
+
+
+def _resolve_set_stock(
+    actor: Actor, bin_id: UUID, request: SetStockCreate
+) -> tuple[BinRecord, Stock]:
+    if request.current_bu > 0 and request.grain_type is None:
+        message = "grainType is required when currentBu is above 0"
+        raise ApiError("invalidField", message, field="grainType")
+    bin_record, grain_type = resolve_entry_target(actor, bin_id, request.id, request.grain_type)
+    current_bu = bin_record.current_bu
+    if request.expected_current_bu != current_bu:
+        message = f"expectedCurrentBu is {request.expected_current_bu}, but bin has {current_bu}"
+        raise ApiError("stockChanged", message, bin_id=bin_id, current_bu=current_bu)
+    if request.current_bu == 0:
+        return bin_record, EMPTY_STOCK
+    return bin_record, Stock(request.current_bu, grain_type, request.moisture_pct)
+
+
+def _resolve_set_moisture(
+    actor: Actor, bin_id: UUID, request: SetMoistureCreate
+) -> tuple[BinRecord, Stock]:
+    bin_record, _ = resolve_entry_target(actor, bin_id, request.id)
+    if bin_record.current_bu == 0:
+        raise ApiError("binEmpty", "an empty bin has no moisture to set", bin_id=bin_id)
+    return bin_record, Stock(Decimal(0), None, request.moisture_pct)

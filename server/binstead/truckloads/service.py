@@ -1,0 +1,108 @@
+from dataclasses import replace
+from uuid import UUID
+
+from sqlalchemy import select
+
+from binstead.bins.models import BinRecord
+from binstead.database import db
+from binstead.errors import ApiError
+from binstead.farms.access import Actor, NotFoundError
+from binstead.farms.resources import assign_fields, check_id_unused, get_resource
+from binstead.ledger.models import LedgerEntryRecord
+from binstead.ledger.queries import fetch_entry
+from binstead.ledger.schemas import LOAD_KIND_BY_DIRECTION, Truckload
+from binstead.ledger.service import (
+    append_entry,
+    replay_ledger,
+    resolve_adjustment_inclusion,
+    resolve_entry_target,
+)
+from binstead.truckloads.amounts import AMOUNT_FIELDS, WEIGHT_FIELDS, calculate_bushels
+from binstead.truckloads.schemas import TruckloadCorrection, TruckloadCreate, TruckloadVoid
+
+CORRECTION_VOID_REASON = "Corrected"
+
+
+def get_truckload(farm_id: UUID, load_id: UUID) -> Truckload:
+    return fetch_entry(Truckload, _get_load(farm_id, load_id).id)
+
+
+def create_truckload(actor: Actor, bin_id: UUID, request: TruckloadCreate) -> Truckload:
+    bushels = calculate_bushels(
+        request.model_dump(include=AMOUNT_FIELDS), request.test_weight_lb_per_bu
+    )
+    bin_record, grain_type = resolve_entry_target(actor, bin_id, request.id, request.grain_type)
+    load = LedgerEntryRecord(
+        **request.model_dump(
+            exclude={"direction", "bushels", "grain_type", "is_included_in_adjustment"}
+        ),
+        farm_id=actor.farm_id,
+        bin_id=bin_id,
+        logged_by=actor.user_id,
+        kind=LOAD_KIND_BY_DIRECTION[request.direction],
+        bushels=bushels,
+        grain_type=grain_type,
+        is_included_in_adjustment=resolve_adjustment_inclusion(
+            bin_record, request.occurred_at, request.is_included_in_adjustment
+        ),
+    )
+    append_entry(actor, bin_record, load)
+    return fetch_entry(Truckload, load.id)
+
+
+def void_truckload(actor: Actor, load_id: UUID, request: TruckloadVoid) -> Truckload:
+    """Void a load, or both loads of its transfer."""
+    load = _get_load(actor.farm_id, load_id)
+    _void_load(actor, load, request.void_reason)
+    if load.transfer_id is not None:
+        counterpart = db.session.scalars(
+            select(LedgerEntryRecord).filter_by(transfer_id=load.transfer_id, status="active")
+        ).one()
+        _void_load(actor, counterpart, request.void_reason)
+    return fetch_entry(Truckload, load_id)
+
+
+def correct_truckload(actor: Actor, load_id: UUID, request: TruckloadCorrection) -> Truckload:
+    """Void a load and put its replacement at the same ledger index."""
+    check_id_unused(LedgerEntryRecord, request.id)
+    original = _get_load(actor.farm_id, load_id)
+    if original.transfer_id is not None:
+        raise ApiError("transferNotCorrectable", f"load {load_id} is part of a transfer")
+
+    db.session.add(_build_replacement(actor, original, request))
+    original.replaced_by_id = request.id
+    _void_load(actor, original, CORRECTION_VOID_REASON)
+    return fetch_entry(Truckload, request.id)
+
+
+def _get_load(farm_id: UUID, load_id: UUID) -> LedgerEntryRecord:
+    entry = get_resource(LedgerEntryRecord, farm_id, load_id)
+    if entry.kind not in LOAD_KIND_BY_DIRECTION.values():
+        raise NotFoundError
+    return entry
+
+
+def _void_load(actor: Actor, load: LedgerEntryRecord, void_reason: str) -> None:
+    if load.status == "voided":
+        raise ApiError("loadVoided", f"load {load.id} is already voided", bin_id=load.bin_id)
+    bin_record = get_resource(BinRecord, actor.farm_id, load.bin_id)
+    load.status = "voided"
+    load.void_reason = void_reason
+    replay_ledger(actor, bin_record, load.ledger_index)
+
+
+def _build_replacement(
+    actor: Actor, original: LedgerEntryRecord, request: TruckloadCorrection
+) -> LedgerEntryRecord:
+    changes = request.model_dump(exclude_unset=True, exclude=AMOUNT_FIELDS)
+    replacement = replace(original, logged_by=actor.user_id, **changes)
+    replacement.ledger_index = original.ledger_index
+
+    amount = request.model_dump(include=AMOUNT_FIELDS)
+    if all(value is None for value in amount.values()):
+        # The original's weights are converted again, because the test weight can have changed.
+        weights = {name: getattr(original, name) for name in WEIGHT_FIELDS}
+        amount = weights if any(weights.values()) else {"bushels": original.bushels}
+    assign_fields(replacement, amount)
+    replacement.bushels = calculate_bushels(amount, replacement.test_weight_lb_per_bu)
+    return replacement

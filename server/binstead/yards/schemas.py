@@ -1,0 +1,62 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import MISSING, Field
+
+from binstead.fields import ShortText
+from binstead.schemas import Name, RequestModel, ResponseModel
+from binstead.yards.models import ElementKind
+
+MAX_CANVAS_METRES = 1000
+DEFAULT_CANVAS_METRES = 120
+
+Metres = Annotated[float, Field(strict=True, ge=0, le=MAX_CANVAS_METRES)]
+CanvasLength = Annotated[Metres, Field(ge=20)]
+
+
+class YardCreate(RequestModel):
+    id: UUID
+    name: Name
+    canvas_width: CanvasLength = DEFAULT_CANVAS_METRES
+    canvas_height: CanvasLength = DEFAULT_CANVAS_METRES
+
+
+class YardUpdate(RequestModel):
+    name: Name | MISSING = MISSING
+    canvas_width: CanvasLength | MISSING = MISSING
+    canvas_height: CanvasLength | MISSING = MISSING
+
+
+class Yard(ResponseModel):
+    id: UUID
+    farm_id: UUID
+    name: str
+    sort_order: int
+    canvas_width: float
+    canvas_height: float
+
+
+class LayoutElementPut(RequestModel):
+    yard_id: UUID
+    kind: ElementKind
+    x: Metres
+    y: Metres
+    rotation: float = Field(strict=True, ge=0, lt=360)
+    width: Metres = Field(gt=0)
+    height: Metres = Field(gt=0)
+    text: ShortText = None
+
+
+class LayoutElement(ResponseModel):
+    """`x` and `y` are the element's centre, in metres."""
+
+    id: UUID
+    yard_id: UUID
+    kind: ElementKind
+    x: float
+    y: float
+    rotation: float
+    width: float
+    height: float
+    text: str | None
+    bin_id: UUID | None
