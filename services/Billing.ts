@@ -12,9 +12,7 @@ export type StoreProduct = {
 }
 
 export type PurchaseResult =
-  | { status: 'purchased'; purchase: StorePurchase }
-  | { status: 'pending' }
-  | { status: 'cancelled' }
+  { status: 'purchased'; purchase: StorePurchase } | { status: 'pending' } | { status: 'cancelled' }
 
 /** The app store's billing. Each promise rejects when the store fails or is unreachable. */
 export type Billing = {
