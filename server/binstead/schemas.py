@@ -15,9 +15,17 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
+
+def normalize_email(email: str) -> str:
+    # Mail software decodes an RFC 2047 encoded word into another address or a line break.
+    if "=?" in email:
+        raise ValueError("email must not contain '=?'")
+    return email.lower()
+
+
 Name = Annotated[str, StringConstraints(min_length=1, max_length=60)]
 Note = Annotated[str, StringConstraints(max_length=1000)]
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Email = Annotated[EmailStr, AfterValidator(normalize_email)]
 
 # Pydantic's default for a Decimal is a JSON string.
 JsonDecimal = Annotated[

@@ -27,12 +27,12 @@ class CodeExpiredError(ApiError):
 
 
 def send_code(email: str, client_address: str) -> None:
-    get_address_limit(client_address).record_hit()
-    get_failure_limit(email).raise_if_exhausted()
-    get_code_limit(email).record_hit()
+    _get_address_limit(client_address).record_hit()
+    _get_failure_limit(email).raise_if_exhausted()
+    _get_code_limit(email).record_hit()
 
     code = f"{secrets.randbelow(1_000_000):06}"
-    store_code(email, code)
+    _store_code(email, code)
     get_mailer().send_message(
         MailMessage(
             recipient=email,
@@ -47,22 +47,22 @@ def send_code(email: str, client_address: str) -> None:
 
 
 def verify_code(email: str, code: str, client_address: str) -> Session:
-    get_address_limit(client_address).record_hit()
-    consume_code(email, code)
-    user = db.session.scalar(select(UserRecord).filter_by(email=email)) or create_user(email)
+    _get_address_limit(client_address).record_hit()
+    _consume_code(email, code)
+    user = db.session.scalar(select(UserRecord).filter_by(email=email)) or _create_user(email)
     token = issue_token(user.id)
     db.session.commit()
     return Session(token=token, user=User.model_validate(user))
 
 
-def create_user(email: str) -> UserRecord:
+def _create_user(email: str) -> UserRecord:
     user = UserRecord(email=email)
     db.session.add(user)
     db.session.flush()
     return user
 
 
-def store_code(email: str, code: str) -> None:
+def _store_code(email: str, code: str) -> None:
     values = {
         "code_hash": compute_keyed_hash(email, code),
         "attempt_count": 0,
@@ -76,10 +76,10 @@ def store_code(email: str, code: str) -> None:
     db.session.commit()
 
 
-def consume_code(email: str, code: str) -> None:
+def _consume_code(email: str, code: str) -> None:
     # The row lock serializes the attempts for one email, so parallel guesses are all counted.
     stored_code = db.session.get(SignInCodeRecord, email, with_for_update=True)
-    failure_limit = get_failure_limit(email)
+    failure_limit = _get_failure_limit(email)
     failure_limit.raise_if_exhausted()
     if (
         stored_code is None
@@ -94,16 +94,16 @@ def consume_code(email: str, code: str) -> None:
     db.session.delete(stored_code)
 
 
-def get_address_limit(client_address: str) -> RateLimit:
+def _get_address_limit(client_address: str) -> RateLimit:
     max_hits = get_settings().sign_in_requests_per_address_limit
     return RateLimit("sign-in requests per address", client_address, max_hits, timedelta(hours=1))
 
 
-def get_code_limit(email: str) -> RateLimit:
+def _get_code_limit(email: str) -> RateLimit:
     max_hits = get_settings().codes_per_email_limit
     return RateLimit("codes per email", email, max_hits, timedelta(minutes=15))
 
 
-def get_failure_limit(email: str) -> RateLimit:
+def _get_failure_limit(email: str) -> RateLimit:
     max_hits = get_settings().failures_per_email_limit
     return RateLimit("failed attempts per email", email, max_hits, timedelta(days=1))

@@ -10,7 +10,7 @@ class MailUnavailableError(Exception):
 
 @dataclass(frozen=True, kw_only=True)
 class MailMessage:
-    """A plain-text email. `subject` is one line."""
+    """A plain-text email. Users' text belongs in `body`, because mail headers are decoded."""
 
     recipient: str
     subject: str

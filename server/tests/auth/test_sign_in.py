@@ -23,7 +23,16 @@ def test_email_case_and_outer_spaces_do_not_make_another_account(sign_in):
     assert second_user == first_user
 
 
-@pytest.mark.parametrize("email", ["", "ann", "ann@example", "ann@example.com\nBcc: b@example.com"])
+@pytest.mark.parametrize(
+    "email",
+    [
+        "",
+        "ann",
+        "ann@example",
+        "ann@example.com\nBcc: b@example.com",
+        "=?utf-8?q?bob?=@example.com",
+    ],
+)
 def test_invalid_email_is_refused(request_code, email):
     response = request_code(email)
 
