@@ -14,9 +14,13 @@ from binstead.error_handlers import raise_request_error, register_error_handlers
 from binstead.exports import routes as export_routes
 from binstead.farms import routes as farm_routes
 from binstead.grain_types import routes as grain_type_routes
+from binstead.invitations import join_page
+from binstead.invitations import routes as invitation_routes
 from binstead.json_provider import JsonProvider
 from binstead.ledger import routes as ledger_routes
 from binstead.mail.mailer import Mailer
+from binstead.members import routes as member_routes
+from binstead.pruning import prune_expired_rows
 from binstead.settings import Settings
 from binstead.subscriptions import routes as subscription_routes
 from binstead.subscriptions.commands import refresh_subscriptions
@@ -32,6 +36,9 @@ BLUEPRINTS = [
     account_routes.blueprint,
     subscription_routes.blueprint,
     farm_routes.blueprint,
+    member_routes.blueprint,
+    invitation_routes.blueprint,
+    join_page.blueprint,
     yard_routes.blueprint,
     bin_routes.blueprint,
     grain_type_routes.blueprint,
@@ -70,4 +77,5 @@ def create_app(settings: Settings, mailer: Mailer, receipt_verifier: ReceiptVeri
     Compress(app)
     register_error_handlers(app)
     app.cli.add_command(refresh_subscriptions)
+    app.cli.add_command(prune_expired_rows)
     return app

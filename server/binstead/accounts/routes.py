@@ -5,7 +5,7 @@ from binstead.accounts.schemas import UserUpdate
 from binstead.auth.schemas import User
 from binstead.auth.tokens import authenticate_user
 from binstead.blueprints import create_blueprint
-from binstead.responses import make_json_response
+from binstead.responses import make_empty_response, make_json_response
 
 blueprint = create_blueprint("accounts")
 
@@ -19,6 +19,11 @@ def get_account() -> Response:
 @blueprint.patch("/me", responses={200: User})
 def update_account(body: UserUpdate) -> Response:
     """Change the display name."""
-    user = authenticate_user()
-    service.rename_user(user, body.display_name)
-    return make_json_response(User.model_validate(user))
+    return make_json_response(service.rename_user(authenticate_user().id, body.display_name))
+
+
+@blueprint.delete("/me", responses={204: None})
+def delete_account() -> Response:
+    """Erase the user's personal data and owned farms. Loads on other farms stay."""
+    service.delete_user(authenticate_user().id)
+    return make_empty_response()

@@ -21,6 +21,7 @@ ANY_MEMBER = AccessPolicy(allows_read_only_farm=True)
 PAID_MEMBER = AccessPolicy(allows_read_only_farm=True, requires_paid_features=True)
 EDITOR = AccessPolicy(roles=("owner", "editor"))
 PAID_EDITOR = AccessPolicy(roles=("owner", "editor"), requires_paid_features=True)
+OWNER = AccessPolicy(roles=("owner",))
 OWNER_EVEN_IF_READ_ONLY = AccessPolicy(roles=("owner",), allows_read_only_farm=True)
 
 
