@@ -1,0 +1,104 @@
+from datetime import UTC, datetime
+
+import pytest
+
+from tests.farm_client import get_error, pick_fields
+from tests.vectors import parametrize_vectors, pick_expected_fields
+
+
+@parametrize_vectors("weight-to-bushels.json")
+def test_weight_gives_the_expected_bushels(farm, case):
+    bin_id = farm.create_bin(ratedCapacityBu=100_000)
+
+    response = farm.post_load(bin_id, bushels=None, **case["input"])
+
+    assert pick_expected_fields(response.json, case) == case["expected"]
+
+
+def test_ticket_is_stored_as_entered(farm, bin_id):
+    ticket = {
+        "netKg": 27_400,
+        "netLb": None,
+        "testWeightLbPerBu": 60,
+        "moisturePct": 14.25,
+        "ticketNo": "0042",
+        "counterparty": "Home quarter",
+        "note": "Tough at the top",
+        "occurredAt": "2020-09-01T12:00:00Z",
+    }
+
+    load_id = farm.create_load(bin_id, bushels=None, **ticket)
+
+    assert pick_fields(farm.get_load(load_id), ticket) == ticket
+
+
+def test_blank_ticket_number_is_null(farm, bin_id):
+    assert farm.post_load(bin_id, ticketNo="  ").json["ticketNo"] is None
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_field"),
+    [
+        ({"bushels": None}, "bushels"),
+        ({"bushels": 10_000_000.1}, "bushels"),
+        ({"netLb": 60_000, "testWeightLbPerBu": 60}, "bushels"),
+        ({"bushels": None, "grossLb": 90_000, "tareKg": 12_000}, "bushels"),
+        ({"bushels": None, "grossKg": 40_000, "testWeightLbPerBu": 60}, "tareKg"),
+        ({"bushels": None, "netLb": 60_000}, "testWeightLbPerBu"),
+        ({"occurredAt": "2020-09-01T12:00:00"}, "occurredAt"),
+        ({"occurredAt": "0001-01-01T00:00:00+14:00"}, "occurredAt"),
+        ({"note": "a" * 1001}, "note"),
+    ],
+)
+def test_invalid_load_names_its_field(farm, bin_id, fields, expected_field):
+    response = farm.post_load(bin_id, **fields)
+
+    assert (response.status_code, response.json["field"]) == (422, expected_field)
+
+
+def test_loads_that_floats_sum_inexactly_empty_the_bin(farm, bin_id):
+    farm.create_load(bin_id, bushels=900.1)
+    farm.create_load(bin_id, bushels=900.2)
+
+    farm.create_load(bin_id, direction="out", bushels=1800.3)
+
+    expected = {"currentBu": 0, "grainType": None}
+    assert pick_fields(farm.get_bin(bin_id), expected) == expected
+
+
+def test_future_time_is_clamped_to_the_servers(farm, bin_id):
+    load = farm.post_load(bin_id, occurredAt="9999-12-31T23:59:59-12:00").json
+
+    assert datetime.fromisoformat(load["occurredAt"]) <= datetime.now(UTC)
+
+
+def test_load_after_an_adjustment_cannot_be_included_in_it(farm, bin_id):
+    farm.create_set_stock(bin_id, currentBu=500)
+
+    farm.create_load(bin_id, isIncludedInAdjustment=True)
+
+    assert farm.get_bushels(bin_id) == 1500
+
+
+def test_existing_id_is_reported_before_any_stock_rule(farm, bin_id):
+    load_id = farm.create_load(bin_id, bushels=10_000)
+
+    assert get_error(farm.post_load(bin_id, id=load_id)) == (409, "duplicateId")
+
+
+def test_grain_mismatch_names_the_bin_and_its_grain(farm, bin_id):
+    farm.create_load(bin_id)
+
+    error = farm.post_load(bin_id, grainType="corn").json
+
+    assert (error["binId"], error["binGrainType"]) == (bin_id, "wheat")
+
+
+@pytest.mark.parametrize("initial_bushels", [0, 500])
+def test_load_takes_at_most_eight_statements(farm, bin_id, record_statements, initial_bushels):
+    farm.create_set_stock(bin_id, currentBu=initial_bushels)
+
+    with record_statements() as statements:
+        farm.create_load(bin_id)
+
+    assert len(statements) <= 8
