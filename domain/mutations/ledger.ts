@@ -1,0 +1,112 @@
+import { checkUnusedId, requireById } from '../collections'
+import { calculateBushels } from '../loadAmount'
+import { throwRejection } from '../rejection'
+import { calculateDriedBushels } from '../shrink'
+import { applyAdjustment, applyTruckload, predatesAdjustment } from '../stock'
+import type { Adjustment, Bin, FarmState, Truckload } from '../types'
+import { setBinStock } from './bins'
+import { createPendingEntry, createPendingLoad, linkTransferLoad } from './pendingEntries'
+import type { Mutation, MutationOf } from './types'
+
+type LoadMutation = MutationOf<'createLoad' | 'createTransfer'>
+
+/** A load dated before the bin's latest `setStock` may already be part of that amount. */
+function resolveAffectsStock(bin: Bin, { body }: LoadMutation): boolean {
+  if (!predatesAdjustment(bin, body.occurredAt)) return true
+  if (typeof body.isIncludedInAdjustment === 'boolean') return !body.isIncludedInAdjustment
+  throwRejection(
+    'predatesAdjustment',
+    `occurredAt ${body.occurredAt} precedes lastSetStockAt ${bin.lastSetStockAt}`,
+    { binId: bin.id },
+  )
+}
+
+function appendLoad(state: FarmState, mutation: Mutation, bin: Bin, load: Truckload): FarmState {
+  const stock = load.affectsStock ? applyTruckload(bin, load) : bin
+  return {
+    ...setBinStock(state, mutation, bin, stock),
+    recentEntries: [{ ...load, resultingBu: stock.currentBu }, ...state.recentEntries],
+  }
+}
+
+export function createLoad(state: FarmState, mutation: MutationOf<'createLoad'>): FarmState {
+  checkUnusedId(state.recentEntries, mutation.body.id)
+  const bin = requireById(state.bins, mutation.binId)
+  const load = createPendingLoad(mutation, bin, {
+    ...mutation.body,
+    bushels: calculateBushels(mutation.body),
+    affectsStock: resolveAffectsStock(bin, mutation),
+  })
+  return appendLoad(state, mutation, bin, load)
+}
+
+export function createTransfer(
+  state: FarmState,
+  mutation: MutationOf<'createTransfer'>,
+): FarmState {
+  const { id, destinationLoadId, bushels, occurredAt, targetMoisturePct = null } = mutation.body
+  checkUnusedId(state.recentEntries, id)
+  const source = requireById(state.bins, mutation.binId)
+  const destination = requireById(state.bins, mutation.body.destinationBinId)
+  const { grainType, moisturePct } = source
+  if (grainType === null) {
+    throwRejection('insufficientStock', `Bin ${source.id} is empty`, {
+      binId: source.id,
+      shortfallBu: bushels,
+    })
+  }
+
+  const loadOut = createPendingLoad(mutation, source, {
+    id,
+    direction: 'out',
+    grainType,
+    bushels,
+    moisturePct,
+    occurredAt,
+    affectsStock: resolveAffectsStock(source, mutation),
+  })
+  const loadIn = createPendingLoad(mutation, destination, {
+    id: destinationLoadId,
+    direction: 'in',
+    grainType,
+    bushels:
+      targetMoisturePct === null
+        ? bushels
+        : calculateDriedBushels({ bushels, moisturePct, targetMoisturePct }),
+    moisturePct: targetMoisturePct ?? moisturePct,
+    occurredAt,
+    affectsStock: resolveAffectsStock(destination, mutation),
+  })
+  const stateAfterLoadOut = appendLoad(state, mutation, source, linkTransferLoad(loadOut, loadIn))
+  return appendLoad(stateAfterLoadOut, mutation, destination, linkTransferLoad(loadIn, loadOut))
+}
+
+export function createAdjustment(
+  state: FarmState,
+  mutation: MutationOf<'createAdjustment'>,
+): FarmState {
+  const { id, kind, occurredAt } = mutation.body
+  checkUnusedId(state.recentEntries, id)
+  const bin = requireById(state.bins, mutation.binId)
+  const stock = applyAdjustment(bin, mutation.body)
+  const adjustment: Adjustment = {
+    ...createPendingEntry(mutation, bin),
+    id,
+    kind,
+    occurredAt,
+    grainType: stock.grainType,
+    moisturePct: stock.moisturePct,
+    resultingBu: stock.currentBu,
+    affectsStock: true,
+  }
+
+  const replacesAmount = kind === 'setStock'
+  const lastSetStockAt = replacesAmount ? occurredAt : bin.lastSetStockAt
+  const earlierEntries = state.recentEntries.map((entry) =>
+    replacesAmount && entry.binId === bin.id ? { ...entry, affectsStock: false } : entry,
+  )
+  return {
+    ...setBinStock(state, mutation, { ...bin, lastSetStockAt }, stock),
+    recentEntries: [adjustment, ...earlierEntries],
+  }
+}

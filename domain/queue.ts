@@ -1,0 +1,94 @@
+import { findDependents } from './mutations/dependencies'
+import type { Mutation } from './mutations/types'
+import type { Rejection } from './rejection'
+import type { Snapshot } from './types'
+
+export type PendingItem = { status: 'pending'; mutation: Mutation; serverErrorCount: number }
+
+/** Saved on the server at `revision`, but not in the cached snapshot yet. */
+type AcceptedItem = { status: 'accepted'; mutation: Mutation; revision: number }
+
+/** `dependents` are retried and discarded together with the mutation. */
+export type FailedItem = {
+  status: 'failed'
+  mutation: Mutation
+  rejection: Rejection
+  dependents: Mutation[]
+}
+
+export type QueueItem = PendingItem | AcceptedItem | FailedItem
+
+export function getPendingItems(items: QueueItem[]): PendingItem[] {
+  return items.filter((item) => item.status === 'pending')
+}
+
+export function getFailedItems(items: QueueItem[]): FailedItem[] {
+  return items.filter((item) => item.status === 'failed')
+}
+
+function isInSnapshot(item: QueueItem, snapshot: Snapshot): boolean {
+  return item.status === 'accepted' && item.revision <= snapshot.revision
+}
+
+/** The mutations that a screen applies on top of `snapshot`. */
+export function getUnappliedMutations(items: QueueItem[], snapshot: Snapshot): Mutation[] {
+  return items
+    .filter((item) => item.mutation.farmId === snapshot.farm.id)
+    .filter((item) => item.status !== 'failed' && !isInSnapshot(item, snapshot))
+    .map((item) => item.mutation)
+}
+
+export function appendMutations(items: QueueItem[], mutations: Mutation[]): QueueItem[] {
+  const pendingItems = mutations.map((mutation): PendingItem => ({
+    status: 'pending',
+    mutation,
+    serverErrorCount: 0,
+  }))
+  return [...items, ...pendingItems]
+}
+
+export function removeMutations(items: QueueItem[], mutations: Mutation[]): QueueItem[] {
+  return items.filter((item) => !mutations.some((mutation) => mutation.id === item.mutation.id))
+}
+
+export function replaceItem(items: QueueItem[], replacement: QueueItem): QueueItem[] {
+  return items.map((item) => (item.mutation.id === replacement.mutation.id ? replacement : item))
+}
+
+export function failMutation(
+  items: QueueItem[],
+  mutation: Mutation,
+  rejection: Rejection,
+): QueueItem[] {
+  // After these two rejections the entity exists, so what refers to it can still be saved.
+  const entityExists = rejection.reason === 'duplicateId' || rejection.reason === 'duplicateName'
+  const pendingMutations = getPendingItems(items).map((item) => item.mutation)
+  const dependents = entityExists ? [] : findDependents(mutation, pendingMutations)
+  const failedItem: FailedItem = { status: 'failed', mutation, rejection, dependents }
+  return replaceItem(removeMutations(items, dependents), failedItem)
+}
+
+/** Queues `mutations` instead of a failed one, at the end and followed by its dependents. */
+export function requeueFailedItem(
+  items: QueueItem[],
+  failedMutationId: string,
+  mutations: Mutation[],
+): QueueItem[] {
+  const failedItem = getFailedItems(items).find((item) => item.mutation.id === failedMutationId)
+  if (!failedItem) return items
+  const remainingItems = removeMutations(items, [failedItem.mutation])
+  return appendMutations(remainingItems, [...mutations, ...failedItem.dependents])
+}
+
+/** The accepted mutations that a cached snapshot includes, or whose farm is gone. */
+export function getSettledMutations(
+  items: QueueItem[],
+  snapshots: Record<string, Snapshot>,
+): Mutation[] {
+  return items
+    .filter((item) => {
+      const snapshot = snapshots[item.mutation.farmId]
+      return snapshot ? isInSnapshot(item, snapshot) : item.status === 'accepted'
+    })
+    .map((item) => item.mutation)
+}
