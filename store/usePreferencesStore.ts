@@ -1,0 +1,24 @@
+import { create } from 'zustand'
+
+import type { WeightUnit } from '@/domain/types'
+import { showErrorToast } from '@/utils/toast'
+
+import { getUserKey, readJson, writeJson } from './storage'
+import { requireUser } from './useSessionStore'
+
+type Preferences = { lastFarmId: string | null; weightUnit: WeightUnit }
+
+const DEFAULT_PREFERENCES: Preferences = { lastFarmId: null, weightUnit: 'lb' }
+
+export const usePreferencesStore = create<Preferences>(() => DEFAULT_PREFERENCES)
+
+export async function loadPreferences(userId: string): Promise<void> {
+  const storedPreferences = await readJson<Preferences>(getUserKey(userId, 'preferences'))
+  usePreferencesStore.setState({ ...DEFAULT_PREFERENCES, ...storedPreferences })
+}
+
+export function updatePreferences(changes: Partial<Preferences>): void {
+  usePreferencesStore.setState(changes)
+  const key = getUserKey(requireUser().id, 'preferences')
+  writeJson(key, usePreferencesStore.getState()).catch(showErrorToast)
+}
