@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { AppText } from '@/components/ui/AppText'
+import { Spacing } from '@/constants/layout'
+
+type Props = { overline: string; title: string; message: string }
+
+export function AuthHeading({ overline, title, message }: Props): ReactNode {
+  return (
+    <View style={styles.heading}>
+      <AppText variant="overline">{overline}</AppText>
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+      <AppText variant="paragraph">{message}</AppText>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: Spacing.md, marginBottom: Spacing.xs },
+})

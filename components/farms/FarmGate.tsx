@@ -1,0 +1,27 @@
+import { useFocusEffect, useIsFocused } from '@react-navigation/native'
+import { useCallback, useState, type ReactNode } from 'react'
+
+import { useCachedFarm } from '@/hooks/useCachedFarms'
+import { FarmContext } from '@/hooks/useFarm'
+import { useSyncStore } from '@/store/useSyncStore'
+
+import { MissingFarmScreen } from './MissingFarmScreen'
+
+type Props = { farmId: string; children: ReactNode }
+
+/** Provides a farm to one screen, and has it polled while that screen is in front. */
+export function FarmGate({ farmId, children }: Props): ReactNode {
+  const latestState = useCachedFarm(farmId)
+  const [shownState, setShownState] = useState(latestState)
+  // A covered screen catches up when it returns, so a save renders only the screen in front.
+  if (useIsFocused() && shownState !== latestState) setShownState(latestState)
+
+  useFocusEffect(
+    useCallback(() => {
+      useSyncStore.setState({ openFarmId: farmId })
+    }, [farmId]),
+  )
+
+  if (!shownState) return <MissingFarmScreen farmId={farmId} />
+  return <FarmContext value={shownState}>{children}</FarmContext>
+}

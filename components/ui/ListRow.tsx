@@ -1,0 +1,61 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Colors } from '@/constants/colors'
+import { Size, Spacing } from '@/constants/layout'
+
+import { AppText } from './AppText'
+import { PressableScale } from './PressableScale'
+
+type Props = {
+  title: string
+  titleColor?: string
+  subtitle?: string
+  leading?: ReactNode
+  /** Defaults to a chevron when the row has `onPress`. */
+  trailing?: ReactNode
+  onPress?: () => void
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  leading,
+  trailing,
+  onPress,
+}: Props): ReactNode {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText variant="row" color={titleColor}>
+          {title}
+        </AppText>
+        {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+      </View>
+      {trailing}
+    </>
+  )
+
+  if (!onPress) return <View style={styles.row}>{content}</View>
+
+  return (
+    <PressableScale onPress={onPress} style={styles.row}>
+      {content}
+      {trailing === undefined && <ChevronRight color={Colors.textSecondary} size={Size.icon} />}
+    </PressableScale>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: Size.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: Spacing.md,
+    paddingVertical: Spacing.md,
+  },
+  text: { flex: 1 },
+})

@@ -1,0 +1,59 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { useRef } from 'react'
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form'
+
+import { confirmAction } from '@/store/useDialogStore'
+import { playSaveHaptic } from '@/utils/haptics'
+import { showErrorToast } from '@/utils/toast'
+
+import { useAction } from './useAction'
+
+export type FormSubmission = { submitForm: () => void; isSaving: boolean }
+
+type Options = {
+  /** Leaves the screen. Defaults to going back. */
+  onSaved?: () => void
+}
+
+/**
+ * Saves a form screen once and leaves it. A failed save shows a toast and keeps the input,
+ * and leaving with unsaved input asks first.
+ */
+export function useFormSave<Input extends FieldValues, Output>(
+  form: UseFormReturn<Input, unknown, Output>,
+  save: (values: Output) => Promise<unknown>,
+  { onSaved }: Options = {},
+): FormSubmission {
+  const navigation = useNavigation()
+  const { isDirty } = useFormState({ control: form.control })
+  const isSaved = useRef(false)
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action)
+  })
+
+  const saveOnce = useAction(
+    async (values: Output) => {
+      // Save can still be tapped while the screen slides away.
+      if (isSaved.current) return
+      await save(values)
+      isSaved.current = true
+      playSaveHaptic()
+      if (onSaved) onSaved()
+      else navigation.goBack()
+    },
+    { onError: showErrorToast },
+  )
+
+  return { submitForm: () => void form.handleSubmit(saveOnce.run)(), isSaving: saveOnce.isRunning }
+}
+
+function confirmDiscard(): Promise<boolean> {
+  return confirmAction({
+    title: 'Discard what you entered?',
+    message: "It hasn't been saved yet.",
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    isDestructive: true,
+  })
+}
