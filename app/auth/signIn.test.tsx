@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native'
+
+import { createUser } from '@/testing/factories'
+import { createErrorReply, createReply, mockApi } from '@/testing/mockApi'
+import { fillField, pressButton, renderApp } from '@/testing/renderApp'
+
+async function requestCode(email = 'sam@example.com') {
+  mockApi.onPost('/auth/request').reply(204)
+  await renderApp({ user: null })
+  await fillField('Email address', email)
+  await pressButton('Email me a code')
+}
+
+function acceptCode(user) {
+  mockApi.onPost('/auth/verify').reply(() => createReply({ token: 'token', user }))
+}
+
+test('an invalid email is named beside its field', async () => {
+  await requestCode('sam@example')
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Invalid email/)
+})
+
+test('the email is trimmed and lowercased', async () => {
+  await requestCode(' Sam@Example.com ')
+
+  expect(JSON.parse(mockApi.history.post[0].data)).toEqual({ email: 'sam@example.com' })
+})
+
+test('a pasted code with a space signs in', async () => {
+  acceptCode(createUser())
+  await requestCode()
+
+  await fillField('6-digit code', '123 456')
+
+  expect(screen.getByRole('heading', { name: 'Your farms' })).toBeOnTheScreen()
+})
+
+test('a first sign-in asks for a name', async () => {
+  acceptCode(createUser({ displayName: null }))
+  await requestCode()
+
+  await fillField('6-digit code', '123456')
+
+  expect(screen.getByLabelText('Your name')).toBeOnTheScreen()
+})
+
+test('a refused code reads as expired', async () => {
+  mockApi.onPost('/auth/verify').reply(() => createErrorReply(400, 'codeExpired'))
+  await requestCode()
+
+  await fillField('6-digit code', '123456')
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/The code has expired/)
+})
+
+test('a new code can be requested', async () => {
+  await requestCode()
+
+  await pressButton('Send a new code')
+
+  expect(mockApi.history.post).toHaveLength(2)
+})

@@ -1,0 +1,44 @@
+import Settings from 'lucide-react-native/icons/settings-2'
+import { useEffect, type ReactNode } from 'react'
+
+import type { ScreenProps } from '@/app/navigation/routes'
+import { FarmShortcuts } from '@/components/farmHome/FarmShortcuts'
+import { SyncBanner } from '@/components/sync/SyncBanner'
+import { IconButton } from '@/components/ui/IconButton'
+import { Screen } from '@/components/ui/Screen'
+import { ScreenContent } from '@/components/ui/ScreenContent'
+import { ScreenHeader } from '@/components/ui/ScreenHeader'
+import { findById } from '@/domain/collections'
+import { useFarm } from '@/hooks/useFarm'
+import { useSyncStatus } from '@/hooks/useSyncStatus'
+import { refreshAll } from '@/store/sync/runner'
+import { updatePreferences } from '@/store/usePreferencesStore'
+
+export function FarmHomeScreen({ navigation, route }: ScreenProps<'FarmHome'>): ReactNode {
+  const { farmId, yardId } = route.params
+  const { farm, yards } = useFarm()
+  const syncStatus = useSyncStatus(farmId)
+  const yard = findById(yards, yardId) ?? yards[0]
+
+  useEffect(() => updatePreferences({ lastFarmId: farmId }), [farmId])
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={farm.name}
+        subtitle={syncStatus.summary}
+        action={
+          <IconButton
+            label="Farm settings"
+            icon={Settings}
+            onPress={() => navigation.navigate('FarmSettings', { farmId })}
+          />
+        }
+      />
+      <ScreenContent onRefresh={refreshAll}>
+        <SyncBanner farmId={farmId} />
+        <FarmShortcuts yardId={yard?.id} />
+      </ScreenContent>
+    </Screen>
+  )
+}

@@ -1,0 +1,34 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import type { ReactNode } from 'react'
+
+import { DeleteFarmScreen } from '@/app/farms/DeleteFarmScreen'
+import { FarmSettingsScreen } from '@/app/farms/FarmSettingsScreen'
+import { NewFarmScreen } from '@/app/farms/NewFarmScreen'
+import { RenameFarmScreen } from '@/app/farms/RenameFarmScreen'
+import { SyncQueueScreen } from '@/app/sync/SyncQueueScreen'
+
+import type { MainStackParams } from './routes'
+import { renderEditorLayout, renderFarmLayout, renderSheetLayout } from './screenLayouts'
+import { TabNavigator } from './TabNavigator'
+
+const Stack = createNativeStackNavigator<MainStackParams>()
+
+/** No screen is a native modal, which on iOS would cover the toasts. */
+export function MainNavigator(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} layout={renderSheetLayout} />
+      <Stack.Screen name="NewFarm" component={NewFarmScreen} />
+      <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
+
+      <Stack.Group screenLayout={renderFarmLayout}>
+        <Stack.Screen name="FarmSettings" component={FarmSettingsScreen} />
+        <Stack.Screen name="DeleteFarm" component={DeleteFarmScreen} />
+      </Stack.Group>
+
+      <Stack.Group screenLayout={renderEditorLayout}>
+        <Stack.Screen name="RenameFarm" component={RenameFarmScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  )
+}

@@ -1,0 +1,26 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs'
+import type { LucideIcon } from 'lucide-react-native'
+import Warehouse from 'lucide-react-native/icons/warehouse'
+import type { ReactNode } from 'react'
+
+import { Dock } from '@/components/navigation/Dock'
+
+import { FarmsNavigator } from './FarmsNavigator'
+import type { TabParams } from './routes'
+
+const Tab = createBottomTabNavigator<TabParams>()
+
+function createTabOptions(Icon: LucideIcon): BottomTabNavigationOptions {
+  return { tabBarIcon: ({ color, size }) => <Icon color={color} size={size} /> }
+}
+
+export function TabNavigator(): ReactNode {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <Dock {...props} />}>
+      <Tab.Screen name="Farms" component={FarmsNavigator} options={createTabOptions(Warehouse)} />
+    </Tab.Navigator>
+  )
+}
