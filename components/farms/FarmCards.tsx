@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
 
+import { TutorialLink } from '@/components/tutorials/TutorialLink'
 import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { ErrorNotice } from '@/components/ui/ErrorNotice'
@@ -28,6 +29,7 @@ export function FarmCards(): ReactNode {
         message="Draw your bin yards and always know what's in each bin."
       >
         <Button label="Create a farm" icon={Plus} onPress={() => navigation.navigate('NewFarm')} />
+        <TutorialLink tutorialId="first-farm" />
       </EmptyState>
     )
   }
