@@ -25,6 +25,7 @@ from binstead.settings import Settings
 from binstead.subscriptions import routes as subscription_routes
 from binstead.subscriptions.commands import refresh_subscriptions
 from binstead.subscriptions.verifier import ReceiptVerifier
+from binstead.teardown import remove_async_teardown
 from binstead.truckloads import routes as truckload_routes
 from binstead.yards import routes as yard_routes
 
@@ -73,6 +74,7 @@ def create_app(settings: Settings, mailer: Mailer, receipt_verifier: ReceiptVeri
     )
     app.extensions.update(settings=settings, mailer=mailer, receipt_verifier=receipt_verifier)
     db.init_app(app)
+    remove_async_teardown(app)
     # Flask-Compress rewrites a strong ETag, so routes set weak ones.
     Compress(app)
     register_error_handlers(app)

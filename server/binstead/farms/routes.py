@@ -55,6 +55,8 @@ def get_snapshot(path: IdPath) -> Response:
         response = make_empty_response(304)
     else:
         response = make_json_response(load_snapshot(farm))
+    # The default ROLLBACK would make psycopg discard the connection's prepared statements.
+    db.session.commit()
     response.set_etag(etag, weak=True)
     response.headers["Cache-Control"] = "no-store"
     return response
