@@ -5,10 +5,16 @@ import { DeleteFarmScreen } from '@/app/farms/DeleteFarmScreen'
 import { FarmSettingsScreen } from '@/app/farms/FarmSettingsScreen'
 import { NewFarmScreen } from '@/app/farms/NewFarmScreen'
 import { RenameFarmScreen } from '@/app/farms/RenameFarmScreen'
+import { PaywallScreen } from '@/app/subscription/PaywallScreen'
 import { SyncQueueScreen } from '@/app/sync/SyncQueueScreen'
 
 import type { MainStackParams } from './routes'
-import { renderEditorLayout, renderFarmLayout, renderSheetLayout } from './screenLayouts'
+import {
+  renderEditorLayout,
+  renderFarmLayout,
+  renderFarmLimitLayout,
+  renderSheetLayout,
+} from './screenLayouts'
 import { TabNavigator } from './TabNavigator'
 
 const Stack = createNativeStackNavigator<MainStackParams>()
@@ -18,7 +24,8 @@ export function MainNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} layout={renderSheetLayout} />
-      <Stack.Screen name="NewFarm" component={NewFarmScreen} />
+      <Stack.Screen name="NewFarm" component={NewFarmScreen} layout={renderFarmLimitLayout} />
+      <Stack.Screen name="Paywall" component={PaywallScreen} />
       <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
 
       <Stack.Group screenLayout={renderFarmLayout}>

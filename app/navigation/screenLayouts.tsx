@@ -3,6 +3,8 @@ import type { ReactElement } from 'react'
 
 import { EditorGate } from '@/components/farms/EditorGate'
 import { FarmGate } from '@/components/farms/FarmGate'
+import { FarmLimitGate } from '@/components/subscription/FarmLimitGate'
+import { PaidFeatureGate } from '@/components/subscription/PaidFeatureGate'
 
 type LayoutProps = { route: { name: string; params?: object }; children: ReactElement }
 
@@ -25,4 +27,21 @@ export function renderFarmSheetLayout(props: LayoutProps): ReactElement {
 
 export function renderEditorLayout({ route, children }: LayoutProps): ReactElement {
   return renderFarmLayout({ route, children: <EditorGate>{children}</EditorGate> })
+}
+
+function renderPaidContent(props: LayoutProps): ReactElement {
+  return <PaidFeatureGate>{renderSheetLayout(props)}</PaidFeatureGate>
+}
+
+export function renderPaidLayout(props: LayoutProps): ReactElement {
+  return renderFarmLayout({ ...props, children: renderPaidContent(props) })
+}
+
+/** The editor gate is first, so a viewer is not offered a purchase that would unlock nothing. */
+export function renderPaidEditorLayout(props: LayoutProps): ReactElement {
+  return renderEditorLayout({ ...props, children: renderPaidContent(props) })
+}
+
+export function renderFarmLimitLayout({ children }: LayoutProps): ReactElement {
+  return <FarmLimitGate>{children}</FarmLimitGate>
 }
