@@ -3,7 +3,7 @@ from flask import Response
 from binstead.auth import service
 from binstead.auth.client_address import get_client_address
 from binstead.auth.schemas import CodeRequest, CodeVerification, Session
-from binstead.auth.tokens import read_token_hash, revoke_token
+from binstead.auth.tokens import authenticate_user, read_token_hash, revoke_token
 from binstead.blueprints import SECURITY_SCHEME_NAME, create_blueprint
 from binstead.responses import make_empty_response, make_json_response
 
@@ -26,5 +26,6 @@ def verify_code(body: CodeVerification) -> Response:
 @blueprint.post("/auth/sign-out", responses={204: None}, security=[{SECURITY_SCHEME_NAME: []}])
 def sign_out() -> Response:
     """Revoke the request's session token."""
+    authenticate_user()
     revoke_token(read_token_hash())
     return make_empty_response()
