@@ -48,6 +48,10 @@ function convertTicketToBushels(ticket: ScaleTicket, testWeightLbPerBu: number):
     const field = WEIGHT_FIELDS[ticket.unit].tare
     throwRejection('invalidField', `${field} ${ticket.tare} is outside 0 to the gross`, { field })
   }
+  if (ticket.net <= 0) {
+    const field = WEIGHT_FIELDS[ticket.unit].net
+    throwRejection('invalidField', `${field} ${ticket.net} is not positive`, { field })
+  }
   if (testWeightLbPerBu <= 0) {
     throwRejection('invalidField', `testWeightLbPerBu ${testWeightLbPerBu} is not positive`, {
       field: 'testWeightLbPerBu',

@@ -26,6 +26,10 @@ export function getFailedItems(items: QueueItem[]): FailedItem[] {
   return items.filter((item) => item.status === 'failed')
 }
 
+export function findFailedItem(items: QueueItem[], mutationId: string): FailedItem | undefined {
+  return getFailedItems(items).find((item) => item.mutation.id === mutationId)
+}
+
 function isInSnapshot(item: QueueItem, snapshot: Snapshot): boolean {
   return item.status === 'accepted' && item.revision <= snapshot.revision
 }
@@ -74,7 +78,7 @@ export function requeueFailedItem(
   failedMutationId: string,
   mutations: Mutation[],
 ): QueueItem[] {
-  const failedItem = getFailedItems(items).find((item) => item.mutation.id === failedMutationId)
+  const failedItem = findFailedItem(items, failedMutationId)
   if (!failedItem) return items
   const remainingItems = removeMutations(items, [failedItem.mutation])
   return appendMutations(remainingItems, [...mutations, ...failedItem.dependents])

@@ -68,6 +68,11 @@ export function applyAdjustment(bin: Bin, adjustment: AdjustmentCreate): Stock {
     if (currentBu === 0) throwRejection('binEmpty', `Bin ${binId} is empty`, { binId })
     return { currentBu, grainType, moisturePct: adjustment.moisturePct }
   }
+  if (adjustment.currentBu > 0 && !adjustment.grainType) {
+    throwRejection('invalidField', 'grainType is required when currentBu is above 0', {
+      field: 'grainType',
+    })
+  }
   if (adjustment.expectedCurrentBu !== currentBu) {
     throwRejection(
       'stockChanged',

@@ -1,10 +1,11 @@
 import { DEFAULT_TEST_WEIGHT, getTestWeight } from '../bins'
 import { calculateCapacity } from '../capacity'
 import { checkNewEntity, replaceById, requireById } from '../collections'
-import { calculateFootprint } from '../footprint'
+import { calculateFootprint, SHAPE_BY_KIND } from '../footprint'
 import { throwRejection } from '../rejection'
 import { checkAmount, EMPTY_STOCK, type Stock } from '../stock'
 import type { Bin, FarmState } from '../types'
+import { updateEntries } from './pendingEntries'
 import type { Mutation, MutationOf } from './types'
 
 type UpdateStamp = Pick<Bin, 'updatedAt' | 'updatedBy' | 'updatedByName'>
@@ -13,23 +14,42 @@ function getUpdateStamp({ createdAt, userId, userName }: Mutation): UpdateStamp 
   return { updatedAt: createdAt, updatedBy: userId, updatedByName: userName }
 }
 
+/** Derives the capacity, and clears the dimensions that the shape lacks. */
+function applySetup(bin: Omit<Bin, 'capacityBu'>): Bin {
+  // The formula validates the dimensions, so it runs for a rated bin too.
+  const calculatedCapacityBu = calculateCapacity(bin)
+  const isRound = bin.shape !== 'rectFlat'
+  return {
+    ...bin,
+    diameter: isRound ? bin.diameter : null,
+    length: isRound ? null : bin.length,
+    width: isRound ? null : bin.width,
+    coneHeight: bin.shape === 'roundHopper' ? bin.coneHeight : null,
+    capacityBu: bin.ratedCapacityBu ?? calculatedCapacityBu,
+  }
+}
+
 export function createBin(state: FarmState, mutation: MutationOf<'createBin'>): FarmState {
   const { layoutElementId, ...setup } = mutation.body
   checkNewEntity(state, 'bins', setup.id)
   const element = requireById(state.layoutElements, layoutElementId)
+  if (element.yardId !== mutation.yardId || !SHAPE_BY_KIND[element.kind]) {
+    throwRejection('invalidField', `Element ${element.id} is not storage of ${mutation.yardId}`, {
+      field: 'layoutElementId',
+    })
+  }
   if (element.binId) throwRejection('elementHasBin', `Element ${element.id} has a bin`)
 
-  const bin: Bin = {
+  const bin = applySetup({
     ...setup,
     ...EMPTY_STOCK,
     ...getUpdateStamp(mutation),
     farmId: mutation.farmId,
     yardId: mutation.yardId,
-    capacityBu: setup.ratedCapacityBu ?? calculateCapacity(setup),
     testWeightLbPerBu: DEFAULT_TEST_WEIGHT,
     notes: '',
     lastSetStockAt: null,
-  }
+  })
   const binElement = { ...element, ...calculateFootprint(bin), binId: bin.id }
   return {
     ...state,
@@ -39,9 +59,8 @@ export function createBin(state: FarmState, mutation: MutationOf<'createBin'>): 
 }
 
 export function updateBin(state: FarmState, mutation: MutationOf<'updateBin'>): FarmState {
-  const setup = { ...requireById(state.bins, mutation.binId), ...mutation.body }
-  const capacityBu = setup.ratedCapacityBu ?? calculateCapacity(setup)
-  const bin = { ...setup, ...getUpdateStamp(mutation), capacityBu }
+  const previousBin = requireById(state.bins, mutation.binId)
+  const bin = applySetup({ ...previousBin, ...mutation.body, ...getUpdateStamp(mutation) })
   checkAmount(bin, bin.currentBu)
   return {
     ...state,
@@ -49,6 +68,9 @@ export function updateBin(state: FarmState, mutation: MutationOf<'updateBin'>): 
     layoutElements: state.layoutElements.map((element) =>
       element.binId === bin.id ? { ...element, ...calculateFootprint(bin) } : element,
     ),
+    recentEntries: updateEntries(state.recentEntries, ({ binId }) => binId === bin.id, {
+      binName: bin.name,
+    }),
   }
 }
 

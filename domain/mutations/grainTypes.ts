@@ -1,4 +1,4 @@
-import { checkNewEntity, removeById, replaceById, requireById } from '../collections'
+import { checkNewEntity, findById, removeById, replaceById, requireById } from '../collections'
 import { findGrainType } from '../grainTypes'
 import { throwRejection } from '../rejection'
 import type { FarmState } from '../types'
@@ -27,9 +27,13 @@ export function deleteGrainType(
   state: FarmState,
   { grainTypeId }: MutationOf<'deleteGrainType'>,
 ): FarmState {
-  const { name } = requireById(state.grainTypes, grainTypeId)
-  if ([...state.bins, ...state.recentEntries].some(({ grainType }) => grainType === name)) {
-    throwRejection('grainInUse', `A bin or a ledger entry has the grainType ${name}`)
+  const { name, isBuiltIn } = requireById(state.grainTypes, grainTypeId)
+  // A void of one of these entries could return the grain to its bin.
+  const stockEntries = state.recentEntries.filter(
+    (entry) => entry.affectsStock && findById(state.bins, entry.binId),
+  )
+  if (isBuiltIn || [...state.bins, ...stockEntries].some(({ grainType }) => grainType === name)) {
+    throwRejection('grainInUse', `The grain type ${name} is built in or in use`)
   }
   return { ...state, grainTypes: removeById(state.grainTypes, grainTypeId) }
 }

@@ -1,11 +1,17 @@
 import { checkUnusedId, requireById } from '../collections'
+import { resolveGrainName } from '../grainTypes'
 import { calculateBushels } from '../loadAmount'
 import { throwRejection } from '../rejection'
 import { calculateDriedBushels } from '../shrink'
-import { applyAdjustment, applyTruckload, predatesAdjustment } from '../stock'
+import { applyAdjustment, applyTruckload, predatesAdjustment, type Stock } from '../stock'
 import type { Adjustment, Bin, FarmState, Truckload } from '../types'
 import { setBinStock } from './bins'
-import { createPendingEntry, createPendingLoad, linkTransferLoad } from './pendingEntries'
+import {
+  createPendingEntry,
+  createPendingLoad,
+  linkTransferLoad,
+  updateEntries,
+} from './pendingEntries'
 import type { Mutation, MutationOf } from './types'
 
 type LoadMutation = MutationOf<'createLoad' | 'createTransfer'>
@@ -32,12 +38,22 @@ function appendLoad(state: FarmState, mutation: Mutation, bin: Bin, load: Truckl
 export function createLoad(state: FarmState, mutation: MutationOf<'createLoad'>): FarmState {
   checkUnusedId(state.recentEntries, mutation.body.id)
   const bin = requireById(state.bins, mutation.binId)
+  const { isIncludedInAdjustment, ...fields } = mutation.body
   const load = createPendingLoad(mutation, bin, {
-    ...mutation.body,
-    bushels: calculateBushels(mutation.body),
+    ...fields,
+    bushels: calculateBushels(fields),
+    grainType: resolveGrainName(state.grainTypes, fields.grainType),
     affectsStock: resolveAffectsStock(bin, mutation),
   })
   return appendLoad(state, mutation, bin, load)
+}
+
+/** What `bin` held before its latest `setStock`, as far as the recent entries show. */
+function findGrainBeforeSetStock(state: FarmState, bin: Bin): Omit<Stock, 'currentBu'> | undefined {
+  const entries = state.recentEntries.filter((entry) => entry.binId === bin.id)
+  const setStockIndex = entries.findIndex((entry) => entry.kind === 'setStock')
+  const previousEntry = entries.slice(setStockIndex + 1).find((entry) => entry.grainType !== null)
+  return previousEntry?.resultingBu ? previousEntry : undefined
 }
 
 export function createTransfer(
@@ -48,7 +64,15 @@ export function createTransfer(
   checkUnusedId(state.recentEntries, id)
   const source = requireById(state.bins, mutation.binId)
   const destination = requireById(state.bins, mutation.body.destinationBinId)
-  const { grainType, moisturePct } = source
+  if (destination === source) {
+    throwRejection('invalidField', `destinationBinId ${source.id} is the source bin`, {
+      field: 'destinationBinId',
+    })
+  }
+  const affectsSource = resolveAffectsStock(source, mutation)
+  const { grainType, moisturePct } = affectsSource
+    ? source
+    : (findGrainBeforeSetStock(state, source) ?? source)
   if (grainType === null) {
     throwRejection('insufficientStock', `Bin ${source.id} is empty`, {
       binId: source.id,
@@ -63,7 +87,7 @@ export function createTransfer(
     bushels,
     moisturePct,
     occurredAt,
-    affectsStock: resolveAffectsStock(source, mutation),
+    affectsStock: affectsSource,
   })
   const loadIn = createPendingLoad(mutation, destination, {
     id: destinationLoadId,
@@ -88,7 +112,11 @@ export function createAdjustment(
   const { id, kind, occurredAt } = mutation.body
   checkUnusedId(state.recentEntries, id)
   const bin = requireById(state.bins, mutation.binId)
-  const stock = applyAdjustment(bin, mutation.body)
+  const { grainType, ...amounts } = applyAdjustment(bin, mutation.body)
+  const stock = {
+    ...amounts,
+    grainType: grainType && resolveGrainName(state.grainTypes, grainType),
+  }
   const adjustment: Adjustment = {
     ...createPendingEntry(mutation, bin),
     id,
@@ -102,8 +130,10 @@ export function createAdjustment(
 
   const replacesAmount = kind === 'setStock'
   const lastSetStockAt = replacesAmount ? occurredAt : bin.lastSetStockAt
-  const earlierEntries = state.recentEntries.map((entry) =>
-    replacesAmount && entry.binId === bin.id ? { ...entry, affectsStock: false } : entry,
+  const earlierEntries = updateEntries(
+    state.recentEntries,
+    ({ binId }) => replacesAmount && binId === bin.id,
+    { affectsStock: false },
   )
   return {
     ...setBinStock(state, mutation, { ...bin, lastSetStockAt }, stock),

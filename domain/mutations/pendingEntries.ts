@@ -1,5 +1,6 @@
+import { isTruckload } from '../entries'
 import { NO_WEIGHTS } from '../loadAmount'
-import type { Adjustment, Bin, Truckload } from '../types'
+import type { Adjustment, Bin, LedgerEntry, Truckload } from '../types'
 import type { Mutation } from './types'
 
 // The server assigns the real index. Until then the entry sorts after every accepted one.
@@ -42,6 +43,21 @@ export function createPendingLoad(mutation: Mutation, bin: Bin, fields: LoadFiel
     transferCounterpart: null,
     ...fields,
   }
+}
+
+/** Changes the matching entries, and the copies of them that transfers hold as counterparts. */
+export function updateEntries(
+  entries: LedgerEntry[],
+  isMatch: (entry: Pick<LedgerEntry, 'id' | 'binId'>) => boolean,
+  changes: Partial<Pick<LedgerEntry, 'binName' | 'affectsStock'>>,
+): LedgerEntry[] {
+  return entries.map((entry) => {
+    if (isMatch(entry)) return { ...entry, ...changes }
+    if (isTruckload(entry) && entry.transferCounterpart && isMatch(entry.transferCounterpart)) {
+      return { ...entry, transferCounterpart: { ...entry.transferCounterpart, ...changes } }
+    }
+    return entry
+  })
 }
 
 export function linkTransferLoad(load: Truckload, counterpart: Truckload): Truckload {

@@ -21,6 +21,7 @@ export function updateYard(
 }
 
 export function deleteYard(state: FarmState, { yardId }: MutationOf<'deleteYard'>): FarmState {
+  requireById(state.yards, yardId)
   if (state.bins.some((bin) => bin.yardId === yardId && bin.currentBu > 0)) {
     throwRejection('yardNotEmpty', `Yard ${yardId} has a bin with stock`)
   }
