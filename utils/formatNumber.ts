@@ -19,9 +19,10 @@ export function formatTenths(value: number): string {
   return localizeDigits(Big(value).toFixed(1, Big.roundHalfUp))
 }
 
-/** The text that a number field starts with. */
+/** The text that a number field starts with. Ungrouped: "12,500" minus a digit reads as 12.5. */
 export function formatFieldValue(value: number | null | undefined): string {
-  return typeof value === 'number' ? formatNumber(value, 4) : ''
+  if (typeof value !== 'number') return ''
+  return formatNumber(value, 4).replaceAll(DEVICE_SEPARATORS.group, '')
 }
 
 export function formatBushels(bushels: number): string {
