@@ -9,7 +9,16 @@ type Credentials = { token: string; onExpired: () => void }
 
 let credentials: Credentials | null = null
 
-/** Rejects with `RejectionError` when the API refuses, and with `ConnectionError` otherwise. */
+export class HttpRejectionError extends RejectionError {
+  readonly status: number
+
+  constructor(rejection: Rejection, status: number) {
+    super(rejection)
+    this.status = status
+  }
+}
+
+/** Rejects with `HttpRejectionError` when the API refuses, and with `ConnectionError` otherwise. */
 export const apiClient = axios.create({ timeout: TIMEOUT_MS })
 
 export function setApiUrl(apiUrl: string): void {
@@ -39,12 +48,16 @@ function rejectForeignResponse(response: AxiosResponse): AxiosResponse {
 
 function throwApiError(error: unknown): never {
   if (!isAxiosError<unknown>(error)) throw error
-  const body = error.response?.data
-  if (!isRejection(body)) throw new ConnectionError(error.message)
+  const { message, response } = error
+  if (!response) throw new ConnectionError(message)
+  const { status, data: body } = response
+  // The 500 of a crashed server process has no API error body.
+  if (status === 500) throw new HttpRejectionError({ reason: 'internalError', message }, status)
+  if (!isRejection(body)) throw new ConnectionError(message)
 
   const usedCurrentToken = error.config?.headers.Authorization === getAuthorizationHeader()
   if (body.reason === 'unauthenticated' && usedCurrentToken) credentials?.onExpired()
-  throw new RejectionError(body)
+  throw new HttpRejectionError(body, status)
 }
 
 // Synchronous, so a request keeps the token of the user who made it.

@@ -4,6 +4,7 @@ import { applyMutation, applyPendingMutations } from '@/domain/mutations/applyMu
 import type { Change, Mutation } from '@/domain/mutations/types'
 import {
   appendMutations,
+  findFailedItem,
   getUnappliedMutations,
   removeMutations,
   requeueFailedItem,
@@ -12,15 +13,21 @@ import {
 import { throwRejection, tryRule, type RuleResult } from '@/domain/rejection'
 import type { FarmState, Snapshot } from '@/domain/types'
 
+import { MAX_VALUE_BYTES } from './storage'
 import { syncChanges } from './sync/runner'
 import { useFarmStore } from './useFarmStore'
 import { updateQueue } from './useQueueStore'
 import { requireUser } from './useSessionStore'
 
+// The other half is reserved for rejections: a queue that cannot record one cannot advance.
+const MAX_SUBMITTED_BYTES = MAX_VALUE_BYTES / 2
+
 function createMutations(farmId: string, changes: Change[]): Mutation[] {
   const user = requireUser()
   const createdAt = new Date().toISOString()
-  return changes.map((change) => ({
+  // JSON drops undefined fields, so the local rules get what storage and the server get.
+  const serializedChanges: Change[] = JSON.parse(JSON.stringify(changes))
+  return serializedChanges.map((change) => ({
     ...change,
     id: randomUUID(),
     farmId,
@@ -54,10 +61,10 @@ export async function submitChanges(
       useFarmStore.getState().snapshots[farmId] ??
       throwRejection('notFound', `Farm ${farmId} is not cached`)
     mutations.reduce(applyMutation, getFarmState(snapshot, items))
-    return failedMutationId
+    return failedMutationId && findFailedItem(items, failedMutationId)
       ? requeueFailedItem(items, failedMutationId, mutations)
       : appendMutations(items, mutations)
-  })
+  }, MAX_SUBMITTED_BYTES)
   void syncChanges()
 }
 

@@ -3,7 +3,14 @@ import { create } from 'zustand'
 import type { TaggedSnapshot } from '@/api/farms'
 
 import { reuseUnchangedEntities } from './reuseUnchangedEntities'
-import { getFarmKey, getUserKey, readJson, removeKeysWithPrefix, writeJson } from './storage'
+import {
+  getFarmKey,
+  getUserKey,
+  readCachedJson,
+  removeKeys,
+  removeKeysWithPrefix,
+  writeJson,
+} from './storage'
 import { requireUser } from './useSessionStore'
 
 type FarmStoreState = {
@@ -16,9 +23,9 @@ type FarmStoreState = {
 export const useFarmStore = create<FarmStoreState>(() => ({ snapshots: {}, farmIds: null }))
 
 export async function loadSnapshots(userId: string): Promise<void> {
-  const farmIds = await readJson<string[]>(getUserKey(userId, 'farmIds'))
+  const farmIds = await readCachedJson<string[]>(getUserKey(userId, 'farmIds'))
   const storedSnapshots = await Promise.all(
-    (farmIds ?? []).map((farmId) => readJson<TaggedSnapshot>(getFarmKey(userId, farmId))),
+    (farmIds ?? []).map((farmId) => readCachedJson<TaggedSnapshot>(getFarmKey(userId, farmId))),
   )
   const entries = storedSnapshots
     .filter((snapshot) => snapshot !== null)
@@ -46,7 +53,7 @@ export async function saveFarmIds(farmIds: string[]): Promise<void> {
   const removedKeys = entries
     .filter(([farmId]) => !farmIds.includes(farmId))
     .map(([farmId]) => getFarmKey(userId, farmId))
-  await removeKeysWithPrefix(...removedKeys)
+  await removeKeys(removedKeys)
   await writeJson(getUserKey(userId, 'farmIds'), farmIds)
   const snapshots = Object.fromEntries(entries.filter(([farmId]) => farmIds.includes(farmId)))
   useFarmStore.setState({ farmIds, snapshots })

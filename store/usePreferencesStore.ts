@@ -3,7 +3,7 @@ import { create } from 'zustand'
 import type { WeightUnit } from '@/domain/types'
 import { showErrorToast } from '@/utils/toast'
 
-import { getUserKey, readJson, writeJson } from './storage'
+import { getUserKey, readCachedJson, writeJson } from './storage'
 import { requireUser } from './useSessionStore'
 
 type Preferences = { lastFarmId: string | null; weightUnit: WeightUnit }
@@ -13,7 +13,7 @@ const DEFAULT_PREFERENCES: Preferences = { lastFarmId: null, weightUnit: 'lb' }
 export const usePreferencesStore = create<Preferences>(() => DEFAULT_PREFERENCES)
 
 export async function loadPreferences(userId: string): Promise<void> {
-  const storedPreferences = await readJson<Preferences>(getUserKey(userId, 'preferences'))
+  const storedPreferences = await readCachedJson<Preferences>(getUserKey(userId, 'preferences'))
   usePreferencesStore.setState({ ...DEFAULT_PREFERENCES, ...storedPreferences })
 }
 

@@ -1,3 +1,4 @@
+import { HttpRejectionError } from '@/api/client'
 import { sendMutation } from '@/api/mutations'
 import {
   failMutation,
@@ -6,31 +7,26 @@ import {
   replaceItem,
   type PendingItem,
 } from '@/domain/queue'
-import { RejectionError, type RejectionReason } from '@/domain/rejection'
 import { describeFailure } from '@/utils/describeMutation'
 import { showToast } from '@/utils/toast'
 
 import { updateQueue, useQueueStore } from '../useQueueStore'
 
 const MAX_SERVER_ERROR_COUNT = 5
-const TRANSIENT_REASONS: RejectionReason[] = [
-  'unauthenticated',
-  'rateLimited',
-  'databaseUnavailable',
-]
+const TRANSIENT_STATUSES = [401, 408, 429, 502, 503, 504, 511]
 
 function getNextItem(): PendingItem | undefined {
   return getPendingItems(useQueueStore.getState().items)[0]
 }
 
 /** Throws `error` again when the mutation stays pending. */
-async function recordRejection(item: PendingItem, error: RejectionError): Promise<void> {
+async function recordRejection(item: PendingItem, error: HttpRejectionError): Promise<void> {
   const { mutation } = item
-  const { rejection } = error
-  if (TRANSIENT_REASONS.includes(rejection.reason)) throw error
+  const { rejection, status } = error
+  if (TRANSIENT_STATUSES.includes(status)) throw error
 
   const serverErrorCount = item.serverErrorCount + 1
-  if (rejection.reason === 'internalError' && serverErrorCount < MAX_SERVER_ERROR_COUNT) {
+  if (status === 500 && serverErrorCount < MAX_SERVER_ERROR_COUNT) {
     await updateQueue((items) => replaceItem(items, { ...item, serverErrorCount }))
     throw error
   }
@@ -52,7 +48,7 @@ async function pushItem(item: PendingItem, signal: AbortSignal): Promise<void> {
     const revision = await sendMutation(mutation, signal)
     await updateQueue((items) => replaceItem(items, { status: 'accepted', mutation, revision }))
   } catch (error) {
-    if (!(error instanceof RejectionError)) throw error
+    if (!(error instanceof HttpRejectionError)) throw error
     await recordRejection(item, error)
   }
 }

@@ -17,12 +17,14 @@ export function configureReachability(apiUrl: string): void {
 /** Syncs when the connection changes or the app returns, and polls. Returns the unsubscriber. */
 export function subscribeSyncTriggers(): () => void {
   let lastConnection: string | undefined
-  const unsubscribeNetInfo = NetInfo.addEventListener(({ type, isConnected }) => {
-    // Android also reports every change of signal strength.
-    const connection = `${type}:${isConnected}`
-    if (connection !== lastConnection) void syncAccount()
-    lastConnection = connection
-  })
+  const unsubscribeNetInfo = NetInfo.addEventListener(
+    ({ type, isConnected, isInternetReachable }) => {
+      // Android also reports every change of signal strength.
+      const connection = `${type}:${isConnected}:${isInternetReachable}`
+      if (connection !== lastConnection) void syncAccount()
+      lastConnection = connection
+    },
+  )
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     focusManager.setFocused(appState === 'active')
     if (appState === 'active') void syncAccount()
