@@ -7,7 +7,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'light',
-  web: { output: 'single' },
+  web: { output: 'single', favicon: '../assets/icon.png' },
   experiments: { reactCompiler: true },
 }
 
