@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react'
 import { FontFiles } from '@/constants/fonts'
 import { initializeStores } from '@/store/initializeStores'
 import { subscribeSyncTriggers } from '@/store/sync/triggers'
+import { subscribeInvitationLinks } from '@/store/useInvitationLinkStore'
 
 import { useServices } from './useServices'
 
@@ -25,6 +26,8 @@ export function useStartup(): boolean {
     hideSplashScreen()
     return subscribeSyncTriggers()
   }, [isReady])
+
+  useEffect(() => subscribeInvitationLinks(), [])
 
   // Starting without the stored queue would overwrite it, so the crash screen offers a retry.
   if (error) throw error

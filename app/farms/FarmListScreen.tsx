@@ -4,6 +4,7 @@ import { useCallback, type ReactNode } from 'react'
 
 import type { ScreenProps } from '@/app/navigation/routes'
 import { FarmCards } from '@/components/farms/FarmCards'
+import { InvitationCards } from '@/components/members/InvitationCards'
 import { SyncBanner } from '@/components/sync/SyncBanner'
 import { Button } from '@/components/ui/Button'
 import { Screen } from '@/components/ui/Screen'
@@ -46,6 +47,7 @@ export function FarmListScreen({ navigation }: ScreenProps<'FarmList'>): ReactNo
       />
       <ScreenContent onRefresh={refreshAll}>
         <SyncBanner />
+        <InvitationCards />
         <FarmCards />
       </ScreenContent>
     </Screen>

@@ -3,9 +3,11 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs'
 import type { LucideIcon } from 'lucide-react-native'
+import User from 'lucide-react-native/icons/user'
 import Warehouse from 'lucide-react-native/icons/warehouse'
 import type { ReactNode } from 'react'
 
+import { AccountScreen } from '@/app/account/AccountScreen'
 import { Dock } from '@/components/navigation/Dock'
 
 import { FarmsNavigator } from './FarmsNavigator'
@@ -21,6 +23,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <Dock {...props} />}>
       <Tab.Screen name="Farms" component={FarmsNavigator} options={createTabOptions(Warehouse)} />
+      <Tab.Screen name="Account" component={AccountScreen} options={createTabOptions(User)} />
     </Tab.Navigator>
   )
 }

@@ -1,0 +1,157 @@
+import { screen } from '@testing-library/react-native'
+
+import { createServices } from '@/testing/createServices'
+import { createUser } from '@/testing/factories'
+import { createErrorReply, createReply, mockApi } from '@/testing/mockApi'
+import { pressButton, renderApp, renderFarm } from '@/testing/renderApp'
+import {
+  createFreeSnapshot,
+  createFreeUser,
+  LAPSED_STATUS,
+  mockSync,
+  mockVerification,
+  PURCHASE,
+} from '@/testing/sharing'
+
+/** A store that approves a payment and then reports it as an existing purchase. */
+function createApprovingBilling() {
+  const purchases = []
+  return {
+    getStatus: async () => [...purchases],
+    purchase: jest.fn(async () => {
+      purchases.push(PURCHASE)
+      return { status: 'purchased', purchase: PURCHASE }
+    }),
+  }
+}
+
+async function openSecondFarmForm(billing = {}) {
+  const user = createFreeUser()
+  const snapshot = createFreeSnapshot()
+  mockSync(user, snapshot)
+  const services = createServices({ billing })
+  await renderApp({ user, snapshots: [snapshot], services })
+  await pressButton('New farm')
+  return services.billing
+}
+
+test("the paywall shows the store's price and period", async () => {
+  await openSecondFarmForm({
+    getProduct: async () => ({ displayPrice: '9,99 €', period: 'month' }),
+  })
+
+  expect(await screen.findByText('9,99 € a month. Renews until you cancel.')).toBeOnTheScreen()
+})
+
+test("another user's farm does not count toward the farm limit", async () => {
+  await renderApp({ user: createFreeUser(), snapshots: [createFreeSnapshot({ role: 'editor' })] })
+
+  await pressButton('New farm')
+
+  expect(screen.getByLabelText('Farm name')).toBeOnTheScreen()
+})
+
+test("a purchase is made for the user's billing account and opens the gated form", async () => {
+  mockVerification()
+  const billing = await openSecondFarmForm(createApprovingBilling())
+
+  await pressButton('Subscribe')
+
+  expect(billing.purchase).toHaveBeenCalledWith('billing-1')
+  expect(screen.getByLabelText('Farm name')).toBeOnTheScreen()
+})
+
+test('a cancelled purchase shows no message', async () => {
+  await openSecondFarmForm({ purchase: async () => ({ status: 'cancelled' }) })
+
+  await pressButton('Subscribe')
+
+  expect(screen.queryByRole('alert')).toBeNull()
+  expect(screen.getByRole('button', { name: 'Subscribe' })).toBeEnabled()
+})
+
+test.each([
+  ['pending', async () => ({ status: 'pending' }), /^Waiting for your payment/],
+  ['failed', () => Promise.reject(new Error('declined')), /^The store couldn't finish that/],
+])('a %s payment has its own message', async (_status, purchase, expectedText) => {
+  await openSecondFarmForm({ purchase })
+
+  await pressButton('Subscribe')
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedText)
+})
+
+test('a verification timeout offers a retry and leaves the transaction unfinished', async () => {
+  mockApi.onPost('/subscription/verify').timeout()
+  const billing = await openSecondFarmForm(createApprovingBilling())
+
+  await pressButton('Subscribe')
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/You won't be charged twice/)
+  expect(billing.finishTransaction).not.toHaveBeenCalled()
+})
+
+test('retrying a verification starts no second payment', async () => {
+  mockVerification(createErrorReply(503, 'storeUnavailable'))
+  const billing = await openSecondFarmForm(createApprovingBilling())
+  await pressButton('Subscribe')
+
+  await pressButton('Try again')
+  mockVerification()
+  await pressButton('Try again')
+
+  expect(billing.purchase).toHaveBeenCalledTimes(1)
+  expect(screen.getByLabelText('Farm name')).toBeOnTheScreen()
+})
+
+test.each([
+  ["another account's", createErrorReply(409, 'accountMismatch'), /belongs to another account/],
+  ['an invalid', createErrorReply(422, 'invalidReceipt'), /^The store didn't confirm/],
+  ['an expired', createReply(LAPSED_STATUS), /^No active subscription found/],
+])('restoring %s purchase says why it unlocks nothing', async (_kind, reply, expectedText) => {
+  mockVerification(reply)
+  await openSecondFarmForm({ restore: async () => [PURCHASE] })
+
+  await pressButton('Restore purchase')
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedText)
+})
+
+test('the price loads on Retry after a store failure', async () => {
+  const getProduct = jest.fn().mockRejectedValue(new Error('unavailable'))
+  await openSecondFarmForm({ getProduct })
+  getProduct.mockResolvedValue({ displayPrice: '$5', period: 'month' })
+
+  await pressButton('Retry')
+
+  expect(await screen.findByText(/^\$5 a month/)).toBeOnTheScreen()
+})
+
+test('no payment can start without a connection', async () => {
+  await renderApp({ user: createFreeUser(), snapshots: [createFreeSnapshot()] })
+
+  await pressButton('New farm')
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Subscribing needs a connection/)
+  expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull()
+})
+
+test('a cached subscription ends at its expiry without a connection', async () => {
+  await renderApp({ user: createUser({ ...LAPSED_STATUS, subscriptionActive: true }) })
+
+  await pressButton('New farm')
+
+  expect(screen.getByText('The free plan has one farm.')).toBeOnTheScreen()
+})
+
+test.each([
+  ['owner', 1],
+  ['editor', 0],
+])('a read-only farm shows its %s %i Subscribe buttons', async (role, expectedCount) => {
+  await renderFarm(createFreeSnapshot({ role, isReadOnly: true }), { user: createFreeUser() })
+
+  await pressButton('Members')
+
+  expect(screen.getByText('This farm is read-only')).toBeOnTheScreen()
+  expect(screen.queryAllByRole('button', { name: 'Subscribe' })).toHaveLength(expectedCount)
+})

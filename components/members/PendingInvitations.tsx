@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react'
+
+import { AppText } from '@/components/ui/AppText'
+import { ErrorNotice } from '@/components/ui/ErrorNotice'
+import { ListCard } from '@/components/ui/ListCard'
+import { SectionHeader } from '@/components/ui/SectionHeader'
+import { Skeleton } from '@/components/ui/Skeleton'
+import { useFarm } from '@/hooks/useFarm'
+import { useFarmInvitations } from '@/hooks/useInvitationLists'
+
+import { PendingInvitationRow } from './PendingInvitationRow'
+
+export function PendingInvitations(): ReactNode {
+  const { farm, members } = useFarm()
+  const { data, error, isPending, refetch } = useFarmInvitations(farm.id)
+  // `members` is polled more often than `data`, so it shows an acceptance first.
+  const invitations = data?.filter(({ email }) => !members.some((member) => member.email === email))
+
+  return (
+    <>
+      <SectionHeader title="Pending invitations" />
+      {isPending && <Skeleton cardCount={1} />}
+      <ErrorNotice error={error} onRetry={refetch} />
+      {invitations?.length === 0 && (
+        <AppText variant="paragraph">
+          No one is waiting to join. Everyone you invite sees the same bins.
+        </AppText>
+      )}
+      {invitations && invitations.length > 0 && (
+        <ListCard>
+          {invitations.map((invitation) => (
+            <PendingInvitationRow key={invitation.id} invitation={invitation} />
+          ))}
+        </ListCard>
+      )}
+    </>
+  )
+}
