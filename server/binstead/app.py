@@ -70,6 +70,7 @@ def create_app(settings: Settings, mailer: Mailer, receipt_verifier: ReceiptVeri
     app.config.update(
         SQLALCHEMY_ENGINES={"default": settings.database_url},
         MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
+        COMPRESS_LEVEL=3,
         COMPRESS_MIMETYPES=["application/json", "text/csv", "text/html"],
     )
     app.extensions.update(settings=settings, mailer=mailer, receipt_verifier=receipt_verifier)
