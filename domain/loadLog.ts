@@ -5,6 +5,8 @@ import { startOfDay } from 'date-fns/startOfDay'
 import { isTruckload, sortByOccurrence } from './entries'
 import type { Direction, LedgerEntry, Truckload } from './types'
 
+const SNAPSHOT_ENTRY_COUNT = 100
+
 /** `from` is inclusive and `to` is exclusive; both are instants. */
 export type TimeRange = { from?: string; to?: string }
 export type LoadFilter = TimeRange & { binId?: string; direction?: Direction }
@@ -42,4 +44,15 @@ export function groupByDay(loads: Truckload[]): DayGroup[] {
     else groups.push({ day: startOfDay(load.occurredAt), loads: [load] })
   }
   return groups
+}
+
+/** The time after which the phone has every load, from the cached entries or from pages. */
+export function getCoveredSince(recentEntries: LedgerEntry[], pagedLoads: LedgerEntry[]): number {
+  if (recentEntries.length < SNAPSHOT_ENTRY_COUNT) return -Infinity
+  // An entry that is not cached was accepted, and so occurred, before the oldest cached one.
+  const oldestCachedTime = recentEntries.filter((entry) => !entry.isPending).at(-1)?.createdAt
+  const oldestPagedTime = pagedLoads.at(-1)?.occurredAt
+  return Math.min(
+    ...[oldestCachedTime, oldestPagedTime].flatMap((time) => time ?? []).map(Date.parse),
+  )
 }

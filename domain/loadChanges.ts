@@ -1,0 +1,82 @@
+import { getAvailableBu, getTestWeight } from './bins'
+import { requireById } from './collections'
+import { subtractDecimals } from './decimal'
+import { MAX_NOTE_LENGTH } from './limits'
+import { calculateBushels, getScaleTicket, type LoadAmount } from './loadAmount'
+import type { ChangeOf } from './mutations/types'
+import type { FarmState, Truckload } from './types'
+
+/** A load as the form gives it. Its `amount` has no test weight yet. */
+export type LoadDraft = Pick<
+  Truckload,
+  'direction' | 'binId' | 'grainType' | 'moisturePct' | 'ticketNo' | 'counterparty' | 'note'
+> & {
+  amount: LoadAmount
+  occurredAt: string | null
+  isIncludedInAdjustment: boolean | null
+  overflowBinId: string | null
+}
+
+export type LoadIds = { loadId: string; overflowLoadId: string }
+
+function addTestWeight(
+  state: FarmState,
+  draft: LoadDraft,
+  storedTestWeight?: number | null,
+): LoadAmount {
+  if (!getScaleTicket(draft.amount)) return draft.amount
+  const bin = requireById(state.bins, draft.binId)
+  const testWeightLbPerBu =
+    storedTestWeight ?? getTestWeight(bin, draft.grainType, state.grainTypes)
+  return { ...draft.amount, testWeightLbPerBu }
+}
+
+/** The parts of a split load are in bushels, so their note keeps the whole load's figures. */
+function addSplitNote(note: string, amount: LoadAmount): string {
+  const ticket = getScaleTicket(amount)
+  const weights = (['gross', 'tare', 'net'] as const).flatMap((name) =>
+    ticket && ticket[name] !== null ? `${name} ${ticket[name]} ${ticket.unit}` : [],
+  )
+  const splitNote = [`Part of a ${calculateBushels(amount)} bu load`, ...weights].join(', ')
+  const fullNote = `${note}\n${splitNote}`.trim()
+  return fullNote.length > MAX_NOTE_LENGTH ? note : fullNote
+}
+
+/** One load, or two when the draft names a bin for the part that does not fit. */
+export function createLoadChanges(
+  state: FarmState,
+  ids: LoadIds,
+  draft: LoadDraft,
+): ChangeOf<'createLoad'>[] {
+  const { binId, overflowBinId, amount: _amount, ...fields } = draft
+  const body = { ...fields, occurredAt: draft.occurredAt ?? new Date().toISOString() }
+  const amount = addTestWeight(state, draft)
+  const availableBu = getAvailableBu(requireById(state.bins, binId))
+  const overflowBu = subtractDecimals(calculateBushels(amount), availableBu)
+  if (overflowBinId === null || overflowBu <= 0 || availableBu === 0) {
+    return [{ type: 'createLoad', binId, body: { ...body, ...amount, id: ids.loadId } }]
+  }
+
+  const partBody = { ...body, note: addSplitNote(draft.note, amount) }
+  return [
+    { type: 'createLoad', binId, body: { ...partBody, id: ids.loadId, bushels: availableBu } },
+    {
+      type: 'createLoad',
+      binId: overflowBinId,
+      body: { ...partBody, id: ids.overflowLoadId, bushels: overflowBu },
+    },
+  ]
+}
+
+export function createCorrectionChange(
+  state: FarmState,
+  load: Truckload,
+  replacementId: string,
+  draft: LoadDraft,
+): ChangeOf<'correctLoad'> {
+  const { moisturePct, ticketNo, counterparty, note } = draft
+  const amount = addTestWeight(state, draft, load.testWeightLbPerBu)
+  const occurredAt = draft.occurredAt ?? load.occurredAt
+  const details = { moisturePct, ticketNo, counterparty, note, occurredAt }
+  return { type: 'correctLoad', load, body: { id: replacementId, ...amount, ...details } }
+}
