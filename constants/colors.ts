@@ -22,6 +22,7 @@ export const Colors = {
 
   heroCaption: '#EAF6EA',
   heroCircle: 'rgba(174, 234, 0, 0.1)',
+  heroButton: 'rgba(6, 32, 19, 0.4)',
   heroTrack: 'rgba(255, 255, 255, 0.18)',
 } as const
 

@@ -25,6 +25,7 @@ export const Typography = {
   paragraph: createTextStyle(Fonts.regular, 15, 21, Colors.textSecondary),
   control: createTextStyle(Fonts.semiBold, 14, 19),
   caption: createTextStyle(Fonts.regular, 13, 18, Colors.textSecondary),
+  heroCaption: createTextStyle(Fonts.regular, 13, 18, Colors.heroCaption),
   label: createTextStyle(Fonts.medium, 12, 16, Colors.textSecondary),
   badge: createTextStyle(Fonts.semiBold, 12, 16),
   overline: {

@@ -2,6 +2,8 @@ import type { LucideIcon } from 'lucide-react-native'
 import { Keyboard } from 'react-native'
 import { create } from 'zustand'
 
+import type { DatePickerProps } from '@/services/DatePicker'
+
 export type Confirmation = {
   title: string
   message: string
@@ -22,9 +24,14 @@ export type MenuOption = {
 
 export type Menu = { title: string; options: MenuOption[] }
 
+type DateRequest = Omit<DatePickerProps, 'onConfirm' | 'onCancel'>
+
+type DialogResult = { isConfirmed?: boolean; date?: Date }
+
 type Dialog =
   | { type: 'confirmation'; confirmation: Confirmation; resolve: (isConfirmed: boolean) => void }
   | { type: 'menu'; menu: Menu }
+  | { type: 'date'; request: DateRequest; resolve: (date: Date | undefined) => void }
 
 export const useDialogStore = create<{ dialog: Dialog | null }>(() => ({ dialog: null }))
 
@@ -34,10 +41,11 @@ function openDialog(dialog: Dialog): void {
   useDialogStore.setState({ dialog })
 }
 
-export function closeDialog({ isConfirmed = false } = {}): void {
+export function closeDialog({ isConfirmed = false, date }: DialogResult = {}): void {
   const { dialog } = useDialogStore.getState()
   useDialogStore.setState({ dialog: null })
   if (dialog?.type === 'confirmation') dialog.resolve(isConfirmed)
+  if (dialog?.type === 'date') dialog.resolve(date)
 }
 
 export function confirmAction(confirmation: Confirmation): Promise<boolean> {
@@ -46,4 +54,9 @@ export function confirmAction(confirmation: Confirmation): Promise<boolean> {
 
 export function showMenu(menu: Menu): void {
   openDialog({ type: 'menu', menu })
+}
+
+/** Resolves to undefined when the user cancels. */
+export function pickDate(request: DateRequest): Promise<Date | undefined> {
+  return new Promise((resolve) => openDialog({ type: 'date', request, resolve }))
 }

@@ -1,8 +1,14 @@
 import Settings from 'lucide-react-native/icons/settings-2'
-import { useEffect, type ReactNode } from 'react'
+import { useEffect, useState, type ReactNode } from 'react'
 
 import type { ScreenProps } from '@/app/navigation/routes'
+import { BinDetailSheet } from '@/components/bins/BinDetailSheet'
+import { AttentionSection } from '@/components/farmHome/AttentionSection'
 import { FarmShortcuts } from '@/components/farmHome/FarmShortcuts'
+import { GrainTotals } from '@/components/farmHome/GrainTotals'
+import { StorageHero } from '@/components/farmHome/StorageHero'
+import { TodaySection } from '@/components/farmHome/TodaySection'
+import { ReadOnlyBanner } from '@/components/subscription/ReadOnlyBanner'
 import { SyncBanner } from '@/components/sync/SyncBanner'
 import { IconButton } from '@/components/ui/IconButton'
 import { Screen } from '@/components/ui/Screen'
@@ -18,6 +24,7 @@ export function FarmHomeScreen({ navigation, route }: ScreenProps<'FarmHome'>): 
   const { farmId, yardId } = route.params
   const { farm, yards } = useFarm()
   const syncStatus = useSyncStatus(farmId)
+  const [openBinId, setOpenBinId] = useState<string | null>(null)
   const yard = findById(yards, yardId) ?? yards[0]
 
   useEffect(() => updatePreferences({ lastFarmId: farmId }), [farmId])
@@ -37,8 +44,14 @@ export function FarmHomeScreen({ navigation, route }: ScreenProps<'FarmHome'>): 
       />
       <ScreenContent onRefresh={refreshAll}>
         <SyncBanner farmId={farmId} />
+        <ReadOnlyBanner />
+        <StorageHero />
         <FarmShortcuts yardId={yard?.id} />
+        {yard && <GrainTotals />}
+        <AttentionSection onOpenBin={setOpenBinId} />
+        <TodaySection />
       </ScreenContent>
+      <BinDetailSheet binId={openBinId} onClose={() => setOpenBinId(null)} />
     </Screen>
   )
 }

@@ -48,7 +48,7 @@ export type MainStackParams = {
   YardLayout: FarmParams & { yardId: string }
   ElementForm: FarmParams & { elementId: string }
 
-  BinList: FarmParams
+  BinList: FarmParams & { grainName?: string }
   /** Without `elementId`, the new bin is placed at a free position in the yard. */
   BinSetup: FarmParams & { yardId: string; elementId?: string }
   BinEdit: BinParams & { isFixingCapacity?: boolean }
@@ -58,7 +58,8 @@ export type MainStackParams = {
   BinHistory: BinParams
 
   LoadLog: FarmParams
-  NewLoad: FarmParams & RetryParams & { binId?: string; direction?: Direction; isRepeat?: boolean }
+  NewLoad: FarmParams &
+    RetryParams & { initialBinId?: string; direction?: Direction; isRepeat?: boolean }
   LoadDetail: LoadParams
   CorrectLoad: LoadParams & RetryParams
   VoidLoad: LoadParams

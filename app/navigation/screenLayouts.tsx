@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
 import type { ReactElement } from 'react'
 
+import { BinGate } from '@/components/bins/BinGate'
 import { EditorGate } from '@/components/farms/EditorGate'
 import { FarmGate } from '@/components/farms/FarmGate'
 import { FarmLimitGate } from '@/components/subscription/FarmLimitGate'
@@ -18,7 +19,15 @@ export function renderFarmLayout({ route, children }: LayoutProps): ReactElement
   if (!route.params || !('farmId' in route.params)) {
     throw new Error(`Route ${route.name} has no farmId parameter`)
   }
-  return <FarmGate farmId={String(route.params.farmId)}>{children}</FarmGate>
+  return (
+    <FarmGate farmId={String(route.params.farmId)}>
+      {'binId' in route.params ? (
+        <BinGate binId={String(route.params.binId)}>{children}</BinGate>
+      ) : (
+        children
+      )}
+    </FarmGate>
+  )
 }
 
 export function renderFarmSheetLayout(props: LayoutProps): ReactElement {

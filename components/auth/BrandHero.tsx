@@ -17,7 +17,7 @@ export function BrandHero(): ReactNode {
         <AppText variant="title" color={Colors.textOnDark} align="center">
           Binstead
         </AppText>
-        <AppText variant="caption" color={Colors.heroCaption} align="center">
+        <AppText variant="heroCaption" align="center">
           Every bushel, every bin, every yard.
         </AppText>
       </View>

@@ -5,13 +5,19 @@ import { Screen } from '@/components/ui/Screen'
 import { ScreenContent } from '@/components/ui/ScreenContent'
 import { ScreenFooter } from '@/components/ui/ScreenFooter'
 import { ScreenHeader } from '@/components/ui/ScreenHeader'
+import type { Rejection } from '@/domain/rejection'
 import type { FormSubmission } from '@/hooks/useFormSave'
+import { describeRejection } from '@/utils/describeError'
+
+import { FooterSummary } from './FooterSummary'
 
 type Props = {
   title: string
   subtitle?: string
   saveLabel: string
   submission: FormSubmission
+  /** A rule that blocks the save. The form explains it; the footer repeats its title. */
+  rejection?: Rejection
   isSaveDisabled?: boolean
   isDestructive?: boolean
   /** Shown above Save, where the keyboard never covers it. */
@@ -24,6 +30,7 @@ export function FormScreen({
   subtitle,
   saveLabel,
   submission,
+  rejection,
   isSaveDisabled,
   isDestructive = false,
   footerNote,
@@ -34,11 +41,15 @@ export function FormScreen({
       <ScreenHeader title={title} subtitle={subtitle} />
       <ScreenContent>{children}</ScreenContent>
       <ScreenFooter>
-        {footerNote}
+        {rejection ? (
+          <FooterSummary text={describeRejection(rejection).title} isError />
+        ) : (
+          footerNote
+        )}
         <Button
           label={saveLabel}
           variant={isDestructive ? 'danger' : 'primary'}
-          isDisabled={isSaveDisabled}
+          isDisabled={isSaveDisabled || rejection !== undefined}
           isBusy={submission.isSaving}
           onPress={submission.submitForm}
         />

@@ -26,6 +26,8 @@ export type TextFieldProps<Input extends FieldValues, Output> = Omit<
   hint?: string
   /** Marks the field for a problem that a notice elsewhere explains. */
   isInvalid?: boolean
+  /** Makes the return key move on to another field. */
+  onNext?: () => void
 }
 
 export function TextField<Input extends FieldValues, Output>({
@@ -35,6 +37,7 @@ export function TextField<Input extends FieldValues, Output>({
   unit,
   hint,
   isInvalid = false,
+  onNext,
   ...inputProps
 }: TextFieldProps<Input, Output>): ReactNode {
   const {
@@ -78,6 +81,11 @@ export function TextField<Input extends FieldValues, Output>({
             placeholderTextColor={Colors.textSecondary}
             returnKeyType={inputProps.multiline ? 'default' : 'done'}
             style={[styles.input, inputProps.multiline && styles.multiline]}
+            {...(onNext && {
+              returnKeyType: 'next',
+              submitBehavior: 'submit',
+              onSubmitEditing: onNext,
+            })}
             {...inputProps}
           />
         </View>

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 import { roundHalfUp } from '@/domain/decimal'
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, type NumberRange } from '@/domain/limits'
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MOISTURE_RANGE, type NumberRange } from '@/domain/limits'
 import { formatNumber } from '@/utils/formatNumber'
 import { formatCount } from '@/utils/formatText'
 import { parseNumber } from '@/utils/parseNumber'
@@ -52,3 +52,10 @@ export function createOptionalNumberSchema(range: NumberRange): z.ZodType<number
     .string()
     .transform((text, context) => (text.trim() === '' ? null : readNumber(text, range, context)))
 }
+
+export const moistureSchema = createOptionalNumberSchema(MOISTURE_RANGE)
+export const grainSchema = z.string().min(1, 'Choose a grain')
+export const binIdSchema = z.string().min(1, 'Choose a bin')
+
+/** A field that the form's other choices hide. Its text is kept but not read. */
+export const hiddenFieldSchema = z.string().transform(() => null)

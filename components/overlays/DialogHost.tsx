@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Colors } from '@/constants/colors'
 import { Radius, Spacing } from '@/constants/layout'
+import { useServices } from '@/hooks/useServices'
 import { closeDialog, useDialogStore } from '@/store/useDialogStore'
 
 import { ConfirmationDialog } from './ConfirmationDialog'
@@ -13,7 +14,19 @@ import { MenuDialog } from './MenuDialog'
 export function DialogHost(): ReactNode {
   const dialog = useDialogStore((state) => state.dialog)
   const insets = useSafeAreaInsets()
+  const { DatePicker } = useServices()
   if (!dialog) return null
+
+  if (dialog.type === 'date') {
+    return (
+      <DatePicker
+        key={dialog.request.title}
+        {...dialog.request}
+        onConfirm={(date) => closeDialog({ date })}
+        onCancel={() => closeDialog()}
+      />
+    )
+  }
 
   return (
     <Modal

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
 
 import { AppText } from '@/components/ui/AppText'
-import { Card } from '@/components/ui/Card'
+import { ListCard } from '@/components/ui/ListCard'
 import { ListRow } from '@/components/ui/ListRow'
 import { Colors } from '@/constants/colors'
 import type { FailedItem } from '@/domain/queue'
@@ -18,7 +17,7 @@ export function FailureBanner({ item: { mutation, rejection }, failedCount }: Pr
   const bins = useCachedFarm(mutation.farmId)?.bins ?? []
 
   return (
-    <Card tone="danger" style={styles.card}>
+    <ListCard tone="danger">
       <ListRow
         title={describeFailure(mutation, rejection)}
         titleColor={Colors.danger}
@@ -33,10 +32,6 @@ export function FailureBanner({ item: { mutation, rejection }, failedCount }: Pr
         }
         onPress={() => navigation.navigate('SyncQueue')}
       />
-    </Card>
+    </ListCard>
   )
 }
-
-const styles = StyleSheet.create({
-  card: { paddingVertical: 0 },
-})

@@ -12,10 +12,11 @@ export function BushelFigure({
   bushels,
   isOnHero = false,
 }: {
-  bushels: number
+  /** Undefined while a form has too little input to give an amount. */
+  bushels: number | undefined
   isOnHero?: boolean
 }): ReactNode {
-  const figure = formatNumber(bushels)
+  const figure = bushels === undefined ? '—' : formatNumber(bushels)
   const fitsHeroSize = isOnHero && figure.length <= MAX_HERO_CHARACTER_COUNT
 
   return (

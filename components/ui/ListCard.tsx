@@ -1,16 +1,18 @@
 import { Children, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Colors } from '@/constants/colors'
+import { Colors, Tones, type Tone } from '@/constants/colors'
 
 import { Card } from './Card'
 
 /** A card of rows with a divider between each two. */
-export function ListCard({ children }: { children: ReactNode }): ReactNode {
+export function ListCard({ tone, children }: { tone?: Tone; children: ReactNode }): ReactNode {
+  const borderTopColor = tone ? Tones[tone].border : Colors.divider
+
   return (
-    <Card style={styles.card}>
+    <Card tone={tone} style={styles.card}>
       {Children.map(Children.toArray(children), (row, index) => (
-        <View style={index > 0 && styles.dividedRow}>{row}</View>
+        <View style={index > 0 && [styles.dividedRow, { borderTopColor }]}>{row}</View>
       ))}
     </Card>
   )
@@ -18,5 +20,5 @@ export function ListCard({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 2 },
-  dividedRow: { borderTopWidth: 1, borderTopColor: Colors.divider },
+  dividedRow: { borderTopWidth: 1 },
 })

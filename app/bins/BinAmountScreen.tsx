@@ -1,0 +1,81 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { randomUUID } from 'expo-crypto'
+import { useState, type ReactNode } from 'react'
+import { useForm } from 'react-hook-form'
+
+import type { ScreenProps } from '@/app/navigation/routes'
+import {
+  amountSchema,
+  createAmountChange,
+  createAmountValues,
+} from '@/components/bins/adjustment/amountForm'
+import { StockNotices } from '@/components/bins/adjustment/StockNotices'
+import { BinSummaryCard } from '@/components/bins/BinSummaryCard'
+import { FormScreen } from '@/components/form/FormScreen'
+import { GrainField } from '@/components/form/GrainField'
+import { NumberField } from '@/components/form/NumberField'
+import { Card } from '@/components/ui/Card'
+import { Columns } from '@/components/ui/Columns'
+import type { Change } from '@/domain/mutations/types'
+import type { Stock } from '@/domain/stock'
+import { useBin } from '@/hooks/useBin'
+import { useChangePreview } from '@/hooks/useChangePreview'
+import { useFailedMutation } from '@/hooks/useFailedMutation'
+import { useFormSave } from '@/hooks/useFormSave'
+import { useFormValues } from '@/hooks/useFormValues'
+import { submitChanges } from '@/store/changes'
+
+export function BinAmountScreen({ route }: ScreenProps<'BinAmount'>): ReactNode {
+  const { farmId, binId, isBeforeLoad, failedMutationId } = route.params
+  const bin = useBin(binId)
+  const failedMutation = useFailedMutation(failedMutationId)
+  const failedBody = failedMutation?.type === 'createAdjustment' ? failedMutation.body : undefined
+  const [draft] = useState(() => ({
+    ...bin,
+    id: randomUUID(),
+    expectedCurrentBu: bin.currentBu,
+    ...failedBody,
+  }))
+
+  function createChanges(stock: Stock): Change[] {
+    return [createAmountChange(draft.id, bin, draft.expectedCurrentBu, stock)]
+  }
+
+  const form = useForm({
+    resolver: zodResolver(amountSchema),
+    defaultValues: createAmountValues(draft),
+  })
+  const stock = amountSchema.safeParse(useFormValues(form)).data
+  const preview = useChangePreview(stock, createChanges)
+  const submission = useFormSave(form, (values) =>
+    submitChanges(farmId, createChanges(values), failedMutationId),
+  )
+
+  return (
+    <FormScreen
+      title={isBeforeLoad ? 'Fix bin amount' : "Set what's in the bin"}
+      subtitle={bin.name}
+      saveLabel="Save amount"
+      submission={submission}
+      rejection={preview.rejection}
+    >
+      <BinSummaryCard bin={bin} plannedBin={preview.findBin(binId)} />
+      <Card>
+        <NumberField
+          control={form.control}
+          name="currentBu"
+          label={isBeforeLoad ? 'Amount before this load' : 'Amount in the bin'}
+          unit="bu"
+          hint={isBeforeLoad ? 'Leave this load out. You save it next.' : undefined}
+          isInvalid={preview.rejection !== undefined}
+          autoFocus={!failedBody}
+        />
+        <Columns>
+          <GrainField control={form.control} name="grainType" />
+          <NumberField control={form.control} name="moisturePct" label="Moisture" unit="%" />
+        </Columns>
+      </Card>
+      <StockNotices bin={bin} expectedBu={draft.expectedCurrentBu} rejection={preview.rejection} />
+    </FormScreen>
+  )
+}

@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { randomUUID } from 'expo-crypto'
+import { useState, type ReactNode } from 'react'
+import { useForm } from 'react-hook-form'
+
+import type { ScreenProps } from '@/app/navigation/routes'
+import { BinSummaryCard } from '@/components/bins/BinSummaryCard'
+import { FormScreen } from '@/components/form/FormScreen'
+import { BlockNotice } from '@/components/truckloads/blocks/BlockNotice'
+import {
+  createTransferValues,
+  transferSchema,
+  type TransferFields,
+} from '@/components/truckloads/transfer/transferForm'
+import { TransferInputs } from '@/components/truckloads/transfer/TransferInputs'
+import { TransferPreview } from '@/components/truckloads/transfer/TransferPreview'
+import type { Change } from '@/domain/mutations/types'
+import { useBin } from '@/hooks/useBin'
+import { useChangePreview } from '@/hooks/useChangePreview'
+import { useFailedMutation } from '@/hooks/useFailedMutation'
+import { useFormSave } from '@/hooks/useFormSave'
+import { useFormValues } from '@/hooks/useFormValues'
+import { submitChanges } from '@/store/changes'
+
+export function TransferScreen({ route }: ScreenProps<'Transfer'>): ReactNode {
+  const { farmId, binId, failedMutationId } = route.params
+  const source = useBin(binId)
+  const failedMutation = useFailedMutation(failedMutationId)
+  const failedBody = failedMutation?.type === 'createTransfer' ? failedMutation.body : undefined
+  const [ids] = useState(() => ({
+    id: failedBody?.id ?? randomUUID(),
+    destinationLoadId: randomUUID(),
+  }))
+
+  function createChanges(fields: TransferFields): Change[] {
+    return [{ type: 'createTransfer', binId, body: { ...ids, ...fields } }]
+  }
+
+  const form = useForm({
+    resolver: zodResolver(transferSchema),
+    defaultValues: createTransferValues(failedBody),
+  })
+  const values = useFormValues(form)
+  const preview = useChangePreview(transferSchema.safeParse(values).data, createChanges)
+  const submission = useFormSave(form, (fields) =>
+    submitChanges(farmId, createChanges(fields), failedMutationId),
+  )
+
+  return (
+    <FormScreen
+      title="Move grain"
+      subtitle={`From ${source.name}`}
+      saveLabel="Save move"
+      submission={submission}
+      rejection={preview.rejection}
+    >
+      <BinSummaryCard bin={source} plannedBin={preview.findBin(binId)} />
+      <TransferInputs
+        form={form}
+        values={values}
+        source={source}
+        plannedDestination={preview.findBin(values.destinationBinId)}
+      />
+      <TransferPreview destinationLoadId={ids.destinationLoadId} preview={preview} />
+      {preview.rejection && (
+        <BlockNotice
+          rejection={preview.rejection}
+          onAnswerIncluded={(isIncluded) => form.setValue('isIncludedInAdjustment', isIncluded)}
+        />
+      )}
+    </FormScreen>
+  )
+}

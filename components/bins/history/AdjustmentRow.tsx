@@ -1,0 +1,48 @@
+import Droplet from 'lucide-react-native/icons/droplet'
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
+import type { ReactNode } from 'react'
+
+import { PendingBadge } from '@/components/sync/PendingBadge'
+import { IconTile } from '@/components/ui/IconTile'
+import { ListRow } from '@/components/ui/ListRow'
+import { RowFigure } from '@/components/ui/RowFigure'
+import type { Adjustment } from '@/domain/types'
+import { formatDayAndTime } from '@/utils/formatDate'
+import { formatBushels, formatMoisture } from '@/utils/formatNumber'
+import { capitalizeFirst, formatAuthor, joinDetails } from '@/utils/formatText'
+
+function getTitle({ kind, resultingBu }: Adjustment): string {
+  if (kind === 'setMoisture') return 'Moisture set'
+  return resultingBu === 0 ? 'Marked empty' : 'Amount set'
+}
+
+export function AdjustmentRow({
+  adjustment,
+  now,
+}: {
+  adjustment: Adjustment
+  now: Date
+}): ReactNode {
+  const { kind, resultingBu, grainType, moisturePct, isPending } = adjustment
+  const moisture = moisturePct === null ? '' : formatMoisture(moisturePct)
+  const setsAmount = kind === 'setStock'
+
+  return (
+    <ListRow
+      title={getTitle(adjustment)}
+      subtitle={joinDetails([
+        formatDayAndTime(adjustment.occurredAt, now),
+        formatAuthor(adjustment.loggedByName),
+        setsAmount && moisture,
+      ])}
+      leading={<IconTile icon={setsAmount ? SlidersHorizontal : Droplet} tone="warning" />}
+      trailing={
+        <RowFigure
+          figure={setsAmount ? formatBushels(resultingBu) : moisture}
+          caption={isPending ? undefined : capitalizeFirst(grainType ?? '')}
+          badge={isPending && <PendingBadge />}
+        />
+      }
+    />
+  )
+}

@@ -1,0 +1,81 @@
+import Clock from 'lucide-react-native/icons/clock'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import type { ReactNode } from 'react'
+
+import { Button } from '@/components/ui/Button'
+import { Notice } from '@/components/ui/Notice'
+import { getAvailableBu } from '@/domain/bins'
+import { findById } from '@/domain/collections'
+import type { Rejection } from '@/domain/rejection'
+import type { Bin } from '@/domain/types'
+import { useFarm } from '@/hooks/useFarm'
+import { describeRejection } from '@/utils/describeError'
+import { formatDate, formatTime } from '@/utils/formatDate'
+import { formatBushels } from '@/utils/formatNumber'
+
+import { BinRemedies } from './BinRemedies'
+
+function describeBlock({ reason }: Rejection, bin: Bin): string {
+  const { name, lastSetStockAt } = bin
+  if (reason === 'overCapacity')
+    return `${name} has room for ${formatBushels(getAvailableBu(bin))}.`
+  if (reason === 'predatesAdjustment' && lastSetStockAt) {
+    const time = `${formatDate(lastSetStockAt)} at ${formatTime(lastSetStockAt)}`
+    return `The amount in ${name} was set later than this, on ${time}.`
+  }
+  if (bin.currentBu === 0) return `${name} is empty.`
+  return `${name} holds ${formatBushels(bin.currentBu)} of ${bin.grainType}.`
+}
+
+type Props = {
+  rejection: Rejection
+  canFixAmount?: boolean
+  /** Records whether the bin's latest set amount already counts this load. */
+  onAnswerIncluded: (isIncluded: boolean) => void
+  /** Remedies that come before the ones for the bin. */
+  children?: ReactNode
+}
+
+/** Explains the stock rule that blocks a load or a move, and offers the ways forward. */
+export function BlockNotice({
+  rejection,
+  canFixAmount = true,
+  onAnswerIncluded,
+  children,
+}: Props): ReactNode {
+  const bin = findById(useFarm().bins, rejection.binId)
+  const { title, message: generalMessage } = describeRejection(rejection)
+  const message = bin ? describeBlock(rejection, bin) : generalMessage
+
+  if (rejection.reason === 'predatesAdjustment') {
+    return (
+      <Notice tone="warning" icon={Clock} title={title} message={message}>
+        <Button
+          label="Yes, only log it"
+          variant="secondary"
+          isCompact
+          onPress={() => onAnswerIncluded(true)}
+        />
+        <Button
+          label="No, change the bin's amount"
+          variant="secondary"
+          isCompact
+          onPress={() => onAnswerIncluded(false)}
+        />
+      </Notice>
+    )
+  }
+
+  return (
+    <Notice tone="danger" icon={TriangleAlert} title={title} message={message}>
+      {children}
+      {bin && (
+        <BinRemedies
+          bin={bin}
+          canFixCapacity={rejection.reason === 'overCapacity'}
+          onFixAmount={canFixAmount ? () => onAnswerIncluded(false) : undefined}
+        />
+      )}
+    </Notice>
+  )
+}

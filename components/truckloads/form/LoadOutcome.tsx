@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react'
+
+import { TextButton } from '@/components/ui/TextButton'
+import { findById } from '@/domain/collections'
+import type { LoadDraft } from '@/domain/loadChanges'
+import type { Truckload } from '@/domain/types'
+import type { ChangePreview } from '@/hooks/useChangePreview'
+import { useFarm } from '@/hooks/useFarm'
+
+import type { LoadFormApi } from './loadFormSchema'
+import { LoadPreview } from './LoadPreview'
+import { BlockNotice } from '../blocks/BlockNotice'
+import { LoadRemedies } from '../blocks/LoadRemedies'
+
+type Props = {
+  form: LoadFormApi
+  draft: LoadDraft
+  loads: Truckload[]
+  preview: ChangePreview
+  isCorrection: boolean
+}
+
+/** What the bins will hold after the load, or why it is blocked. */
+export function LoadOutcome({ form, draft, loads, preview, isCorrection }: Props): ReactNode {
+  const bin = findById(useFarm().bins, draft.binId)
+  const { rejection } = preview
+  const isBlockedAtBin = bin !== undefined && rejection?.binId === bin.id
+
+  return (
+    <>
+      {loads.map((load) => (
+        <LoadPreview key={load.id} load={load} plannedBin={preview.findBin(load.binId)} />
+      ))}
+      {rejection && (
+        <BlockNotice
+          rejection={rejection}
+          canFixAmount={!isCorrection}
+          onAnswerIncluded={(isIncluded) => form.setValue('isIncludedInAdjustment', isIncluded)}
+        >
+          {isBlockedAtBin && !isCorrection && (
+            <LoadRemedies form={form} draft={draft} bin={bin} rejection={rejection} />
+          )}
+        </BlockNotice>
+      )}
+      {draft.overflowBinId !== null && (
+        <TextButton
+          label="Undo the split"
+          align="center"
+          onPress={() => form.setValue('overflowBinId', null)}
+        />
+      )}
+    </>
+  )
+}
