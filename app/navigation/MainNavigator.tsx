@@ -28,6 +28,9 @@ import { LoadLogScreen } from '@/app/truckloads/LoadLogScreen'
 import { NewLoadScreen } from '@/app/truckloads/NewLoadScreen'
 import { TransferScreen } from '@/app/truckloads/TransferScreen'
 import { VoidLoadScreen } from '@/app/truckloads/VoidLoadScreen'
+import { ElementFormScreen } from '@/app/yards/ElementFormScreen'
+import { YardFormScreen } from '@/app/yards/YardFormScreen'
+import { YardLayoutScreen } from '@/app/yards/YardLayoutScreen'
 import { useInvitationLink } from '@/hooks/useInvitationLink'
 import { useSubscriptionSync } from '@/hooks/useSubscriptionSync'
 
@@ -68,12 +71,21 @@ export function MainNavigator(): ReactNode {
         <Stack.Screen name="BinHistory" component={BinHistoryScreen} />
         <Stack.Screen name="LoadDetail" component={LoadDetailScreen} />
         <Stack.Screen name="BinList" component={BinListScreen} layout={renderFarmSheetLayout} />
+        <Stack.Screen
+          name="YardLayout"
+          component={YardLayoutScreen}
+          layout={renderFarmSheetLayout}
+          // The iOS swipe-back would take over a drag to the right.
+          options={{ gestureEnabled: false }}
+        />
       </Stack.Group>
 
       <Stack.Group screenLayout={renderEditorLayout}>
         <Stack.Screen name="InviteMember" component={InviteMemberScreen} />
         <Stack.Screen name="RenameFarm" component={RenameFarmScreen} />
         <Stack.Screen name="GrainTypeForm" component={GrainTypeFormScreen} />
+        <Stack.Screen name="YardForm" component={YardFormScreen} />
+        <Stack.Screen name="ElementForm" component={ElementFormScreen} />
         <Stack.Screen name="BinSetup" component={BinSetupScreen} />
         <Stack.Screen name="BinEdit" component={BinEditScreen} />
         <Stack.Screen name="BinNotes" component={BinNotesScreen} />

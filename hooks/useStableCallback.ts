@@ -1,0 +1,12 @@
+import { useCallback, useLayoutEffect, useRef } from 'react'
+
+/** A function whose identity never changes and that calls the latest `callback`. */
+export function useStableCallback<Arguments extends unknown[]>(
+  callback: (...args: Arguments) => void,
+): (...args: Arguments) => void {
+  const callbackRef = useRef(callback)
+  useLayoutEffect(() => {
+    callbackRef.current = callback
+  })
+  return useCallback((...args: Arguments) => callbackRef.current(...args), [])
+}
