@@ -1,9 +1,10 @@
-from datetime import UTC, datetime
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import StringConstraints, computed_field
 
+from binstead.farms.permissions import is_subscription_active
 from binstead.schemas import Email, RequestModel, ResponseModel
 
 
@@ -26,8 +27,7 @@ class User(ResponseModel):
 
     @computed_field
     def subscription_active(self) -> bool:
-        expires_at = self.subscription_expires_at
-        return expires_at is not None and expires_at > datetime.now(UTC)
+        return is_subscription_active(self.subscription_expires_at)
 
 
 class Session(ResponseModel):
