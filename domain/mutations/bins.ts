@@ -38,7 +38,9 @@ export function createBin(state: FarmState, mutation: MutationOf<'createBin'>): 
       field: 'layoutElementId',
     })
   }
-  if (element.binId) throwRejection('elementHasBin', `Element ${element.id} has a bin`)
+  if (element.binId) {
+    throwRejection('elementHasBin', `Element ${element.id} has a bin`, { binId: element.binId })
+  }
 
   const bin = applySetup({
     ...setup,

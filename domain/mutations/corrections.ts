@@ -5,8 +5,9 @@ import { calculateBushels, getScaleTicket, NO_WEIGHTS } from '../loadAmount'
 import { throwRejection } from '../rejection'
 import { estimateReplay, getSignedBushels } from '../stock'
 import type { FarmState, LedgerEntry, Truckload } from '../types'
+import { checkBalances, shiftLaterBalances } from './balances'
 import { setBinStock } from './bins'
-import { linkTransferLoad, updateEntries } from './pendingEntries'
+import { linkTransferLoad, normalizeTicketText, updateEntries } from './pendingEntries'
 import type { Mutation, MutationOf } from './types'
 
 const CORRECTION_VOID_REASON = 'Corrected'
@@ -25,7 +26,9 @@ function requireActiveLoad(state: FarmState, carriedLoad: Truckload): Truckload 
   const load =
     findById(state.recentEntries.filter(isTruckload), carriedLoad.id) ??
     refreshCarriedLoad(state, carriedLoad)
-  if (load.status === 'voided') throwRejection('loadVoided', `Load ${load.id} is voided`)
+  if (load.status === 'voided') {
+    throwRejection('loadVoided', `Load ${load.id} is voided`, { binId: load.binId })
+  }
   return load
 }
 
@@ -45,6 +48,11 @@ function upsertEntry(entries: LedgerEntry[], entry: LedgerEntry): LedgerEntry[] 
   return findById(entries, entry.id) ? replaceById(entries, entry) : [...entries, entry]
 }
 
+/** The bushels that `load` adds to its bin's current amount. */
+function getStockEffectBu(load: Truckload): number {
+  return load.affectsStock ? getSignedBushels(load) : 0
+}
+
 /** Marks `load` as voided and changes its bin by `differenceBu`. */
 function retractLoad(
   state: FarmState,
@@ -53,18 +61,27 @@ function retractLoad(
   differenceBu: number,
 ): FarmState {
   const bin = requireById(state.bins, load.binId)
-  const stock = estimateReplay(bin, load.grainType, load.affectsStock ? differenceBu : 0)
-  const entries = upsertEntry(state.recentEntries, { ...load, status: 'voided', isPending: true })
+  const entries = upsertEntry(state.recentEntries, {
+    ...load,
+    status: 'voided',
+    resultingBu: subtractDecimals(load.resultingBu, getStockEffectBu(load)),
+    isPending: true,
+  })
+  const shiftedEntries = shiftLaterBalances(entries, load, differenceBu)
+  checkBalances(shiftedEntries)
   return {
-    ...setBinStock(state, mutation, bin, stock),
-    recentEntries: updateEntries(entries, ({ id }) => id === load.id, { affectsStock: false }),
+    ...setBinStock(state, mutation, bin, estimateReplay(bin, load.grainType, differenceBu)),
+    recentEntries: updateEntries(shiftedEntries, ({ id }) => id === load.id, {
+      affectsStock: false,
+    }),
   }
 }
 
 export function voidLoad(state: FarmState, mutation: MutationOf<'voidLoad'>): FarmState {
-  return [mutation.load, ...getCounterpartLoads(mutation.load)]
-    .map((load) => ({ ...requireActiveLoad(state, load), ...mutation.body }))
-    .reduce((result, load) => retractLoad(result, mutation, load, -getSignedBushels(load)), state)
+  return [mutation.load, ...getCounterpartLoads(mutation.load)].reduce((result, carriedLoad) => {
+    const load = { ...requireActiveLoad(result, carriedLoad), ...mutation.body }
+    return retractLoad(result, mutation, load, -getStockEffectBu(load))
+  }, state)
 }
 
 /** An omitted field keeps the original's value. A new amount replaces all of the weights. */
@@ -74,7 +91,11 @@ function mergeCorrection(load: Truckload, { body }: MutationOf<'correctLoad'>): 
     ? { ...NO_WEIGHTS, ...body }
     : load
   const fields = { ...load, ...body, grossLb, tareLb, netLb, grossKg, tareKg, netKg }
-  return { ...fields, bushels: calculateBushels({ ...fields, bushels }) }
+  return {
+    ...fields,
+    ...normalizeTicketText(fields),
+    bushels: calculateBushels({ ...fields, bushels }),
+  }
 }
 
 export function correctLoad(state: FarmState, mutation: MutationOf<'correctLoad'>): FarmState {
@@ -82,10 +103,7 @@ export function correctLoad(state: FarmState, mutation: MutationOf<'correctLoad'
   const load = requireActiveLoad(state, mutation.load)
   if (load.transferId) throwRejection('transferNotCorrectable', `Load ${load.id} is in a transfer`)
   const correctedLoad = mergeCorrection(load, mutation)
-  const differenceBu = getSignedBushels({
-    direction: load.direction,
-    bushels: subtractDecimals(correctedLoad.bushels, load.bushels),
-  })
+  const differenceBu = subtractDecimals(getStockEffectBu(correctedLoad), getStockEffectBu(load))
   const replacement: Truckload = {
     ...correctedLoad,
     resultingBu: sumDecimals([load.resultingBu, differenceBu]),

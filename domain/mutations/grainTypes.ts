@@ -10,7 +10,7 @@ export function createGrainType(
 ): FarmState {
   checkNewEntity(state, 'grainTypes', body.id)
   if (findGrainType(state.grainTypes, body.name)) {
-    throwRejection('duplicateName', `The grain type ${body.name} exists`)
+    throwRejection('duplicateName', `The grain type ${body.name} exists`, { field: 'name' })
   }
   return { ...state, grainTypes: [...state.grainTypes, { ...body, isBuiltIn: false }] }
 }

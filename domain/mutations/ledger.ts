@@ -1,4 +1,5 @@
 import { checkUnusedId, requireById } from '../collections'
+import { isTruckload } from '../entries'
 import { resolveGrainName } from '../grainTypes'
 import { calculateBushels } from '../loadAmount'
 import { throwRejection } from '../rejection'
@@ -10,6 +11,7 @@ import {
   createPendingEntry,
   createPendingLoad,
   linkTransferLoad,
+  prependEntry,
   updateEntries,
 } from './pendingEntries'
 import type { Mutation, MutationOf } from './types'
@@ -31,7 +33,7 @@ function appendLoad(state: FarmState, mutation: Mutation, bin: Bin, load: Truckl
   const stock = load.affectsStock ? applyTruckload(bin, load) : bin
   return {
     ...setBinStock(state, mutation, bin, stock),
-    recentEntries: [{ ...load, resultingBu: stock.currentBu }, ...state.recentEntries],
+    recentEntries: prependEntry(state.recentEntries, { ...load, resultingBu: stock.currentBu }),
   }
 }
 
@@ -50,7 +52,9 @@ export function createLoad(state: FarmState, mutation: MutationOf<'createLoad'>)
 
 /** What `bin` held before its latest `setStock`, as far as the recent entries show. */
 function findGrainBeforeSetStock(state: FarmState, bin: Bin): Omit<Stock, 'currentBu'> | undefined {
-  const entries = state.recentEntries.filter((entry) => entry.binId === bin.id)
+  const entries = state.recentEntries
+    .filter((entry) => entry.binId === bin.id)
+    .filter((entry) => !isTruckload(entry) || entry.status === 'active')
   const setStockIndex = entries.findIndex((entry) => entry.kind === 'setStock')
   const previousEntry = entries.slice(setStockIndex + 1).find((entry) => entry.grainType !== null)
   return previousEntry?.resultingBu ? previousEntry : undefined
@@ -117,18 +121,18 @@ export function createAdjustment(
     ...amounts,
     grainType: grainType && resolveGrainName(state.grainTypes, grainType),
   }
+  const replacesAmount = kind === 'setStock'
   const adjustment: Adjustment = {
     ...createPendingEntry(mutation, bin),
     id,
     kind,
     occurredAt,
-    grainType: stock.grainType,
+    grainType: replacesAmount ? stock.grainType : null,
     moisturePct: stock.moisturePct,
     resultingBu: stock.currentBu,
     affectsStock: true,
   }
 
-  const replacesAmount = kind === 'setStock'
   const lastSetStockAt = replacesAmount ? occurredAt : bin.lastSetStockAt
   const earlierEntries = updateEntries(
     state.recentEntries,
@@ -137,6 +141,6 @@ export function createAdjustment(
   )
   return {
     ...setBinStock(state, mutation, { ...bin, lastSetStockAt }, stock),
-    recentEntries: [adjustment, ...earlierEntries],
+    recentEntries: prependEntry(earlierEntries, adjustment),
   }
 }

@@ -4,12 +4,13 @@ import type { Adjustment, Bin, LedgerEntry, Truckload } from '../types'
 import type { Mutation } from './types'
 
 // The server assigns the real index. Until then the entry sorts after every accepted one.
-const PENDING_LEDGER_INDEX = Number.MAX_SAFE_INTEGER
+const PENDING_LEDGER_INDEX = 2 ** 31
 
 type CommonFields = Omit<
   Adjustment,
   'id' | 'kind' | 'occurredAt' | 'grainType' | 'moisturePct' | 'affectsStock'
 >
+type TicketText = Pick<Truckload, 'ticketNo' | 'counterparty'>
 type LoadFields = Partial<Truckload> &
   Pick<Truckload, 'id' | 'direction' | 'grainType' | 'bushels' | 'occurredAt' | 'affectsStock'>
 
@@ -27,22 +28,31 @@ export function createPendingEntry(mutation: Mutation, bin: Bin): CommonFields {
   }
 }
 
+/** The server stores blank text as null. */
+export function normalizeTicketText({ ticketNo, counterparty }: Partial<TicketText>): TicketText {
+  return { ticketNo: ticketNo || null, counterparty: counterparty || null }
+}
+
 export function createPendingLoad(mutation: Mutation, bin: Bin, fields: LoadFields): Truckload {
   return {
     ...createPendingEntry(mutation, bin),
     ...NO_WEIGHTS,
     kind: fields.direction === 'in' ? 'loadIn' : 'loadOut',
     moisturePct: null,
-    ticketNo: null,
     note: '',
-    counterparty: null,
     status: 'active',
     voidReason: null,
     replacedById: null,
     transferId: null,
     transferCounterpart: null,
     ...fields,
+    ...normalizeTicketText(fields),
   }
+}
+
+/** Each pending entry gets a higher `ledgerIndex` than the previous one. */
+export function prependEntry(entries: LedgerEntry[], entry: LedgerEntry): LedgerEntry[] {
+  return [{ ...entry, ledgerIndex: PENDING_LEDGER_INDEX + entries.length }, ...entries]
 }
 
 /** Changes the matching entries, and the copies of them that transfers hold as counterparts. */

@@ -22,8 +22,9 @@ export function updateYard(
 
 export function deleteYard(state: FarmState, { yardId }: MutationOf<'deleteYard'>): FarmState {
   requireById(state.yards, yardId)
-  if (state.bins.some((bin) => bin.yardId === yardId && bin.currentBu > 0)) {
-    throwRejection('yardNotEmpty', `Yard ${yardId} has a bin with stock`)
+  const stockedBin = state.bins.find((bin) => bin.yardId === yardId && bin.currentBu > 0)
+  if (stockedBin) {
+    throwRejection('yardNotEmpty', `Yard ${yardId} has a bin with stock`, { binId: stockedBin.id })
   }
   return {
     ...state,
@@ -39,7 +40,7 @@ export function createElement(
 ): FarmState {
   requireById(state.yards, body.yardId)
   checkNewEntity(state, 'layoutElements', elementId)
-  const element = { ...body, id: elementId, binId: null }
+  const element = { ...body, id: elementId, text: body.text || null, binId: null }
   return { ...state, layoutElements: [...state.layoutElements, element] }
 }
 
@@ -49,7 +50,9 @@ export function updateElement(
 ): FarmState {
   const element = requireById(state.layoutElements, elementId)
   // A bin's setup gives its element the kind and size.
-  const changes = element.binId ? { x: body.x, y: body.y, rotation: body.rotation } : body
+  const changes = element.binId
+    ? { x: body.x, y: body.y, rotation: body.rotation }
+    : { ...body, text: body.text || null }
   return { ...state, layoutElements: replaceById(state.layoutElements, { ...element, ...changes }) }
 }
 
@@ -60,7 +63,10 @@ export function deleteElement(
   const { binId } = requireById(state.layoutElements, elementId)
   const bin = findById(state.bins, binId)
   if (bin && bin.currentBu > 0) {
-    throwRejection('binNotEmpty', `Bin ${bin.id} holds ${bin.currentBu} bu`, { binId: bin.id })
+    throwRejection('binNotEmpty', `Bin ${bin.id} holds ${bin.currentBu} bu`, {
+      binId: bin.id,
+      currentBu: bin.currentBu,
+    })
   }
   return {
     ...state,
