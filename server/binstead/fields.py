@@ -4,7 +4,7 @@ from datetime import UTC, datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, AwareDatetime, Field
+from pydantic import AfterValidator, AwareDatetime, BeforeValidator, Field
 
 from binstead.schemas import JsonDecimal, RequestModel
 
@@ -17,11 +17,20 @@ def clamp_to_now(value: datetime) -> datetime:
     return min(value, datetime.now(UTC)).astimezone(UTC)
 
 
+def reject_coerced_number(value: object) -> object:
+    """Pydantic would read true as 1, and text such as "0e-99999" that NUMERIC cannot store."""
+    if isinstance(value, bool | str):
+        raise ValueError("must be a JSON number")
+    return value
+
+
+NUMBER_ONLY = BeforeValidator(reject_coerced_number)
+
 # Bushels, pounds or kilograms.
-Quantity = Annotated[JsonDecimal, Field(ge=0, le=MAX_QUANTITY, decimal_places=1)]
+Quantity = Annotated[JsonDecimal, Field(ge=0, le=MAX_QUANTITY, decimal_places=1), NUMBER_ONLY]
 PositiveQuantity = Annotated[Quantity, Field(gt=0)]
-MoisturePct = Annotated[JsonDecimal, Field(ge=0, le=40, decimal_places=4)]
-TestWeight = Annotated[JsonDecimal, Field(ge=1, le=100, decimal_places=2)]
+MoisturePct = Annotated[JsonDecimal, Field(ge=0, le=40, decimal_places=4), NUMBER_ONLY]
+TestWeight = Annotated[JsonDecimal, Field(ge=1, le=100, decimal_places=2), NUMBER_ONLY]
 OccurredAt = Annotated[AwareDatetime, Field(ge=MIN_OCCURRED_AT), AfterValidator(clamp_to_now)]
 # Blank text is stored as null.
 ShortText = Annotated[str | None, Field(max_length=60), AfterValidator(lambda text: text or None)]

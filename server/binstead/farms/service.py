@@ -3,8 +3,8 @@ from uuid import UUID
 
 from sqlalchemy import exists, select
 
+from binstead.auth.locks import lock_user
 from binstead.auth.models import UserRecord
-from binstead.auth.tokens import UnauthenticatedError
 from binstead.database import db
 from binstead.errors import ApiError
 from binstead.farms.access import MEMBER_FARMS, Actor, build_farm_summary
@@ -24,11 +24,7 @@ def list_farms(user_id: UUID) -> list[FarmSummary]:
 def create_farm(owner_id: UUID, request: FarmCreate) -> FarmRecord:
     """Create a farm, or return the one that an earlier attempt of this request created."""
     # The lock on the owner keeps concurrent requests from all passing the farm limit.
-    owner = db.session.get(
-        UserRecord, owner_id, with_for_update={"key_share": True}, populate_existing=True
-    )
-    if owner is None:
-        raise UnauthenticatedError
+    owner = lock_user(owner_id)
     if farm := db.session.get(FarmRecord, request.id):
         if farm.owner_id != owner_id or farm.is_deleted:
             raise DuplicateIdError(request.id)

@@ -56,6 +56,10 @@ def test_update_changes_only_the_given_fields(farm, bin_id):
     assert pick_fields(farm.get_bin(bin_id), expected) == expected
 
 
+def test_boolean_is_not_read_as_a_capacity(farm, bin_id):
+    assert get_error(farm.patch_bin(bin_id, ratedCapacityBu=True)) == (422, "invalidField")
+
+
 def test_update_cannot_change_stock(farm, bin_id):
     assert get_error(farm.patch_bin(bin_id, currentBu=500)) == (422, "invalidField")
 

@@ -47,6 +47,7 @@ def test_blank_ticket_number_is_null(farm, bin_id):
         ({"bushels": None, "netLb": 60_000}, "testWeightLbPerBu"),
         ({"occurredAt": "2020-09-01T12:00:00"}, "occurredAt"),
         ({"occurredAt": "0001-01-01T00:00:00+14:00"}, "occurredAt"),
+        ({"moisturePct": "0e-999999"}, "moisturePct"),
         ({"note": "a" * 1001}, "note"),
     ],
 )
