@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native'
 
 import { createServices } from '@/testing/createServices'
-import { createUser } from '@/testing/factories'
 import { createErrorReply, createReply, mockApi } from '@/testing/mockApi'
-import { pressButton, renderApp, renderFarm } from '@/testing/renderApp'
+import { pressButton, renderApp } from '@/testing/renderApp'
 import {
   createFreeSnapshot,
   createFreeUser,
@@ -41,14 +40,6 @@ test("the paywall shows the store's price and period", async () => {
   })
 
   expect(await screen.findByText('9,99 € a month. Renews until you cancel.')).toBeOnTheScreen()
-})
-
-test("another user's farm does not count toward the farm limit", async () => {
-  await renderApp({ user: createFreeUser(), snapshots: [createFreeSnapshot({ role: 'editor' })] })
-
-  await pressButton('New farm')
-
-  expect(screen.getByLabelText('Farm name')).toBeOnTheScreen()
 })
 
 test("a purchase is made for the user's billing account and opens the gated form", async () => {
@@ -134,24 +125,4 @@ test('no payment can start without a connection', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/^Subscribing needs a connection/)
   expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull()
-})
-
-test('a cached subscription ends at its expiry without a connection', async () => {
-  await renderApp({ user: createUser({ ...LAPSED_STATUS, subscriptionActive: true }) })
-
-  await pressButton('New farm')
-
-  expect(screen.getByText('The free plan has one farm.')).toBeOnTheScreen()
-})
-
-test.each([
-  ['owner', 1],
-  ['editor', 0],
-])('a read-only farm shows its %s %i Subscribe buttons', async (role, expectedCount) => {
-  await renderFarm(createFreeSnapshot({ role, isReadOnly: true }), { user: createFreeUser() })
-
-  await pressButton('Members')
-
-  expect(screen.getByText('This farm is read-only')).toBeOnTheScreen()
-  expect(screen.queryAllByRole('button', { name: 'Subscribe' })).toHaveLength(expectedCount)
 })

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { RoleBadge } from '@/components/farms/RoleBadge'
 import { AppText } from '@/components/ui/AppText'
 import { SplitRow } from '@/components/ui/SplitRow'
-import { Spacing } from '@/constants/layout'
+import { Size, Spacing } from '@/constants/layout'
 import type { Member } from '@/domain/types'
 import { useUser } from '@/hooks/useUser'
 
@@ -29,7 +29,7 @@ export function MemberRow({ member, trailing }: Props): ReactNode {
         </SplitRow>
         <AppText variant="caption">{member.email}</AppText>
       </View>
-      {trailing}
+      <View style={styles.trailing}>{trailing}</View>
     </View>
   )
 }
@@ -38,4 +38,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: Spacing.md, paddingVertical: Spacing.md },
   text: { flex: 1, gap: 2 },
   name: { flexShrink: 1 },
+  // Also when empty, so that the badges of all rows align.
+  trailing: { width: Size.icon },
 })

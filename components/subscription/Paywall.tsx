@@ -31,7 +31,7 @@ export function Paywall({ reason }: Props): ReactNode {
           <IconButton label="Close" icon={X} onPress={() => navigation.goBack()} />
         </View>
         <ScreenContent>
-          <BinGroupDrawing height={isShortScreen ? 64 : 120} />
+          <BinGroupDrawing height={isShortScreen ? 64 : 140} />
           <View style={styles.heading}>
             <AppText variant="overline" align="center">
               Binstead Pro
