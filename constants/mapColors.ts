@@ -3,7 +3,7 @@ export const MapColors = {
   boundary: '#BFD0B2',
   ground: '#EAF2E2',
   grid: '#DCE7D3',
-  scrim: 'rgba(234, 242, 226, 0.92)',
+  scrim: 'rgba(243, 246, 239, 0.94)',
   shadow: 'rgba(27, 60, 32, 0.13)',
 
   road: '#E6DECB',

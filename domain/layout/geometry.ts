@@ -11,7 +11,7 @@ export type Shape = Pick<LayoutElement, 'kind' | 'width' | 'height' | 'rotation'
 export type PositionedShape = Shape & Point
 export type YardSize = Pick<Yard, 'canvasWidth' | 'canvasHeight'>
 
-export const SNAP_STEP_M = 0.5
+const SNAP_STEP_M = 0.5
 /** Absorbs floating-point error, such as cos(90°) not being 0. */
 export const EPSILON = 1e-6
 
@@ -48,6 +48,7 @@ export function getHalfExtents({ kind, width, height, rotation }: Shape): Point 
 }
 
 export function getBounds(shape: PositionedShape): Bounds {
+  'worklet'
   const halfExtents = getHalfExtents(shape)
   return {
     left: shape.x - halfExtents.x,
@@ -92,6 +93,7 @@ export function snapToYard(point: Point, shape: Shape, yard: YardSize): Point {
 }
 
 export function isInsideYard(shape: PositionedShape, yard: YardSize): boolean {
+  'worklet'
   const { left, top, right, bottom } = getBounds(shape)
   return Math.min(left, top, yard.canvasWidth - right, yard.canvasHeight - bottom) >= -EPSILON
 }

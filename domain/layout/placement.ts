@@ -1,4 +1,5 @@
-import { type Footprint, SHAPE_BY_KIND } from '../footprint'
+import { isStorageKind } from './elements'
+import type { Footprint } from '../footprint'
 import type { LayoutElement, Yard } from '../types'
 import {
   getDistance,
@@ -6,6 +7,7 @@ import {
   isInsideYard,
   type Point,
   type PositionedShape,
+  rotatePoint,
   roundUpToStep,
   type Shape,
   snapToYard,
@@ -29,6 +31,12 @@ function getAdjacentPoints(anchor: PositionedShape, shape: Shape): Point[] {
     { x: anchor.x, y: anchor.y + offsetY },
     { x: anchor.x, y: anchor.y - offsetY },
   ]
+}
+
+/** The two positions that extend `road` end to end. */
+function getExtensionPoints(road: PositionedShape): Point[] {
+  const offset = rotatePoint({ x: road.width, y: 0 }, road.rotation)
+  return [1, -1].map((sign) => ({ x: road.x + sign * offset.x, y: road.y + sign * offset.y }))
 }
 
 function getSearchGrid({ canvasWidth, canvasHeight }: Yard): Point[] {
@@ -84,8 +92,12 @@ export function findAdjacentPosition(
   anchor: PositionedShape,
 ): Point | null {
   const obstacles = getYardElements(yard, elements)
+  const candidates =
+    anchor.kind === 'road' ? getExtensionPoints(anchor) : getAdjacentPoints(anchor, shape)
+  // A candidate that the boundary would shift is skipped, so rows keep an even spacing.
+  const fittingPoints = candidates.filter((point) => isInsideYard({ ...shape, ...point }, yard))
   return (
-    findFirstFreePoint(yard, obstacles, shape, getAdjacentPoints(anchor, shape)) ??
+    findFirstFreePoint(yard, obstacles, shape, fittingPoints) ??
     findNearestFreePoint(yard, obstacles, shape, anchor)
   )
 }
@@ -102,7 +114,7 @@ export function findFreePosition(
 ): Point | null {
   const shape = { rotation: 0, ...footprint }
   const obstacles = getYardElements(yard, elements)
-  const lastStorage = obstacles.filter((element) => element.kind in SHAPE_BY_KIND).at(-1)
+  const lastStorage = obstacles.filter((element) => isStorageKind(element.kind)).at(-1)
   if (!preferredPoint && lastStorage) {
     return findAdjacentPosition(yard, obstacles, shape, lastStorage)
   }

@@ -2,7 +2,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import { createDrag, type Drag } from '@/domain/layout/drag'
-import { snapToYard, type Point, type Shape } from '@/domain/layout/geometry'
+import { snapToYard, type Point, type PositionedShape, type Shape } from '@/domain/layout/geometry'
 import type { LayoutElement, Yard } from '@/domain/types'
 import { playSnapHaptic } from '@/utils/haptics'
 
@@ -10,12 +10,15 @@ export type SharedDrag = SharedValue<Drag | null>
 
 export type MapDrag = {
   drag: SharedDrag
+  /** The selected element's outline while its handle is dragged. */
+  resizedShape: SharedValue<PositionedShape | null>
   /** A worklet. Snaps `yardPoint`, and plays a haptic when the snapped position changes. */
   updateDrag: (elementId: string | null, shape: Shape, yardPoint: Point) => void
 }
 
 export function useMapDrag(yard: Yard, elements: LayoutElement[]): MapDrag {
   const drag = useSharedValue<Drag | null>(null)
+  const resizedShape = useSharedValue<PositionedShape | null>(null)
 
   function updateDrag(elementId: string | null, shape: Shape, yardPoint: Point): void {
     'worklet'
@@ -27,5 +30,5 @@ export function useMapDrag(yard: Yard, elements: LayoutElement[]): MapDrag {
     scheduleOnRN(playSnapHaptic)
   }
 
-  return { drag, updateDrag }
+  return { drag, resizedShape, updateDrag }
 }

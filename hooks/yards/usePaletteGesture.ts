@@ -40,6 +40,7 @@ export function usePaletteGesture(
     .minDistance(DRAG_THRESHOLD)
     .maxPointers(1)
     .onUpdate((event) => {
+      'worklet'
       const camera = liveCamera.get()
       const touchPoint = { x: event.absoluteX, y: event.absoluteY }
       if (touchPoint.y < paletteTop) updateDrag(null, shape, convertToYardPoint(touchPoint, camera))
@@ -51,8 +52,10 @@ export function usePaletteGesture(
       })
     })
     .onEnd((_event, isCompleted) => {
+      'worklet'
       const drop = drag.get()
-      if (isCompleted && drop) scheduleOnRN(onDrop, kind, { x: drop.x, y: drop.y })
+      if (isCompleted && drop?.elementId === null)
+        scheduleOnRN(onDrop, kind, { x: drop.x, y: drop.y })
       drag.set(null)
       preview.set(null)
     })

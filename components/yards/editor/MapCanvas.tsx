@@ -15,7 +15,7 @@ import { getLayerTransform, mapStyles } from '../map/mapLayer'
 import { YardDrawing } from '../map/YardDrawing'
 
 export function MapCanvas(props: CanvasOptions): ReactNode {
-  const { yard, elements, selection, isEditable, onMove } = props
+  const { yard, elements, selection, isEditable, moves } = props
   const { liveCamera, settledCamera } = props.camera
   const { drag } = props.mapDrag
   const gesture = useCanvasGesture(props)
@@ -23,7 +23,8 @@ export function MapCanvas(props: CanvasOptions): ReactNode {
 
   const handleAccessibilityAction = useStableCallback((element: LayoutElement, name: string) => {
     const offset = MOVE_ACTIONS.find((action) => action.name === name)?.offset
-    if (offset) void onMove(element, { x: element.x + offset.x, y: element.y + offset.y })
+    const { x, y } = element
+    if (offset) void moves.moveElement(element, { x: x + offset.x, y: y + offset.y })
     else if (name === 'select') selection.selectElement(element)
     else selection.handleTap(element)
   })
@@ -45,7 +46,7 @@ export function MapCanvas(props: CanvasOptions): ReactNode {
               key={selection.selectedElement.id}
               element={selection.selectedElement}
               scale={settledCamera.scale}
-              drag={drag}
+              mapDrag={props.mapDrag}
             />
           )}
         </Animated.View>

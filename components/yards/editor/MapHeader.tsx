@@ -13,7 +13,7 @@ import { canEdit } from '@/domain/permissions'
 import type { Yard } from '@/domain/types'
 import { useFarm } from '@/hooks/useFarm'
 import { useSyncStatus } from '@/hooks/useSyncStatus'
-import { formatCount } from '@/utils/formatText'
+import { formatCount, joinDetails } from '@/utils/formatText'
 
 export function MapHeader({ yard: { id: yardId, farmId, name } }: { yard: Yard }): ReactNode {
   const navigation = useNavigation()
@@ -24,11 +24,11 @@ export function MapHeader({ yard: { id: yardId, farmId, name } }: { yard: Yard }
   function getSubtitle(): string {
     if (failedItems.length > 0) return `${formatCount(failedItems.length, 'change')} not saved`
     if (isInterrupted && pendingItems.length > 0) {
-      return `${formatCount(pendingItems.length, 'change')} waiting to sync`
+      return `${formatCount(pendingItems.length, 'change')} to sync`
     }
-    if (isInterrupted) return summary
     if (permissions.isReadOnly) return 'Read-only: subscription ended'
-    return canEdit(permissions) ? 'Changes save as you drop' : 'View only'
+    if (!canEdit(permissions)) return joinDetails(['View only', isInterrupted && summary])
+    return isInterrupted ? summary : 'Saves as you drop'
   }
 
   return (

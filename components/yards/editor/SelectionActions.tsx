@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import Copy from 'lucide-react-native/icons/copy'
 import Pencil from 'lucide-react-native/icons/pencil'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
@@ -23,8 +24,14 @@ type Props = {
 }
 
 export function SelectionActions({ element, onRotate, onDuplicate, onOpen }: Props): ReactNode {
+  const navigation = useNavigation()
   const bin = findById(useFarm().bins, element.binId)
   const requestDeletion = useDeletion()
+
+  function editElement(): void {
+    if (bin) navigation.navigate('BinEdit', { farmId: bin.farmId, binId: bin.id })
+    else onOpen(element)
+  }
 
   function deleteElement(): void {
     requestDeletion({
@@ -41,7 +48,7 @@ export function SelectionActions({ element, onRotate, onDuplicate, onOpen }: Pro
     <View role="toolbar" aria-label={getElementName(element, bin)} style={styles.actions}>
       <ToolbarButton label="Rotate" icon={RotateCw} onPress={() => onRotate(element)} />
       <ToolbarButton label="Duplicate" icon={Copy} onPress={() => onDuplicate(element)} />
-      <ToolbarButton label="Edit" icon={Pencil} onPress={() => onOpen(element)} />
+      <ToolbarButton label="Edit" icon={Pencil} onPress={editElement} />
       <ToolbarButton label="Delete" icon={Trash} color={Colors.danger} onPress={deleteElement} />
     </View>
   )

@@ -42,7 +42,7 @@ export function YardEditor({ yard }: { yard: Yard }): ReactNode {
           mapDrag={mapDrag}
           selection={selection}
           isEditable={isEditable}
-          onMove={moves.moveElement}
+          moves={moves}
         />
       )}
       <MapHeader yard={yard} />

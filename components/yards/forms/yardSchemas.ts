@@ -3,12 +3,13 @@ import { z } from 'zod'
 import { createNumberSchema, nameSchema, shortTextSchema } from '@/components/form/fieldSchemas'
 import { getRequiredYardSize } from '@/domain/layout/elements'
 import { isInsideYard, snapToYard, type YardSize } from '@/domain/layout/geometry'
+import { MIN_ELEMENT_SIDE_M } from '@/domain/layout/resize'
 import type { NumberRange } from '@/domain/limits'
 import type { LayoutElement, Yard } from '@/domain/types'
 import { formatNumber } from '@/utils/formatNumber'
 
 const YARD_SIDE_RANGE: NumberRange = { min: 20, max: 1000, decimalCount: 2 }
-const ELEMENT_SIDE_RANGE: NumberRange = { min: 1, max: 1000, decimalCount: 2 }
+const ELEMENT_SIDE_RANGE: NumberRange = { min: MIN_ELEMENT_SIDE_M, max: 1000, decimalCount: 2 }
 
 type FormSchema<Values, FieldName extends string> = z.ZodType<Values, Record<FieldName, string>>
 type YardValues = YardSize & { name: string }

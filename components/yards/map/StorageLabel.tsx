@@ -8,11 +8,17 @@ import type { Bin, LayoutElement } from '@/domain/types'
 
 import { getMaxCharacterCount, MapText, MIN_MAP_FONT_SIZE } from './MapText'
 import { RotatedLayer } from './RotatedLayer'
+import { MIN_SIZE_FOR_DETAIL } from '../shapes/shapeStyles'
 
 const MIN_SIZE_FOR_NAME = 14
-const MIN_SIZE_FOR_DETAIL = 42
 /** The share of a round bin's diameter that is inside its fill ring. */
 const ROUND_TEXT_FRACTION = 0.72
+
+function describeFill(bin: Bin): string {
+  const fillPct = getFillPct(bin)
+  if (fillPct === 0) return 'Empty'
+  return fillPct === 100 ? 'Full' : `${fillPct}%`
+}
 
 type Props = { element: LayoutElement; bin: Bin | undefined; scale: number }
 
@@ -43,7 +49,7 @@ export function StorageLabel({ element, bin, scale }: Props): ReactNode {
       )}
       {bin && hasDetail && (
         <MapText variant="label" fontSize={detailFontSize} width={width} color={Tones.neutral.text}>
-          {bin.currentBu === 0 ? 'Empty' : `${getFillPct(bin)}%`}
+          {describeFill(bin)}
         </MapText>
       )}
     </RotatedLayer>

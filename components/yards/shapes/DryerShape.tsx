@@ -19,10 +19,13 @@ export function DryerShape({ width, height }: ShapeProps): ReactNode {
   )
 
   return (
-    <View style={[shapeStyles.body, styles.dryer, { padding, borderRadius: padding }]}>
-      {ventRow}
-      {ventRow}
-    </View>
+    <>
+      <View style={[shapeStyles.shadow, { borderRadius: padding }]} />
+      <View style={[shapeStyles.body, styles.dryer, { padding, borderRadius: padding }]}>
+        {ventRow}
+        {ventRow}
+      </View>
+    </>
   )
 }
 

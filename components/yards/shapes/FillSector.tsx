@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
-import { View, type ViewStyle } from 'react-native'
 
 import { MapColors } from '@/constants/mapColors'
 
+import { HalfDisc } from './HalfDisc'
 import type { FillLevel } from './shapeStyles'
 
 type Props = { diameter: number; level: FillLevel }
@@ -11,27 +11,14 @@ type Props = { diameter: number; level: FillLevel }
 export function FillSector({ diameter, level: { fraction, color } }: Props): ReactNode {
   if (fraction === 0) return null
 
-  const radius = diameter / 2
-  const isOverHalf = fraction > 0.5
-  const halfDiscStyle: ViewStyle = {
-    position: 'absolute',
-    left: radius,
-    width: radius,
-    height: diameter,
-    borderTopRightRadius: radius,
-    borderBottomRightRadius: radius,
-    backgroundColor: color,
-  }
-  const secondHalfStyle: ViewStyle = {
-    backgroundColor: isOverHalf ? color : MapColors.emptyLevel,
-    transformOrigin: 'left center',
-    transform: [{ rotate: `${fraction * 360 - (isOverHalf ? 180 : 0)}deg` }],
-  }
-
   return (
     <>
-      <View style={halfDiscStyle} />
-      <View style={[halfDiscStyle, secondHalfStyle]} />
+      <HalfDisc diameter={diameter} color={color} startDegrees={0} />
+      {fraction > 0.5 ? (
+        <HalfDisc diameter={diameter} color={color} startDegrees={fraction * 360 - 180} />
+      ) : (
+        <HalfDisc diameter={diameter} color={MapColors.emptyLevel} startDegrees={fraction * 360} />
+      )}
     </>
   )
 }

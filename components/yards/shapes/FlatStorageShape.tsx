@@ -17,7 +17,9 @@ export function FlatStorageShape({ width, height, level }: ShapeProps): ReactNod
 
   const barFrame = { left: barHeight, right: barHeight, bottom: barHeight * 0.8, height: barHeight }
   return (
-    <View style={[shapeStyles.body, corners, styles.roof]}>
+    <>
+      <View style={[shapeStyles.shadow, corners]} />
+      <View style={[shapeStyles.body, corners, styles.roof]} />
       {RIB_FRACTIONS.map((fraction) => (
         <View key={fraction} style={[styles.rib, { left: width * fraction }]} />
       ))}
@@ -25,7 +27,7 @@ export function FlatStorageShape({ width, height, level }: ShapeProps): ReactNod
         <View style={{ width: `${level.fraction * 100}%`, backgroundColor: level.color }} />
       </View>
       <View style={[shapeStyles.outline, corners]} />
-    </View>
+    </>
   )
 }
 
