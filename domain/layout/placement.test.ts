@@ -58,6 +58,12 @@ test('findAdjacentPosition starts the next row at the boundary', () => {
   expect(findAdjacentPosition(yard, elements, anchor, anchor)).toEqual({ x: 112, y: 30.5 })
 })
 
+test('findAdjacentPosition extends a road end to end', () => {
+  const road = createElement({ kind: 'road', width: 20, height: 4, rotation: 90 })
+
+  expect(findAdjacentPosition(yard, [road], road, road)).toEqual({ x: 20, y: 40 })
+})
+
 describe('findPositionAfterResize', () => {
   const element = createElement()
   const neighbor = createElement({ id: 'element-2', x: 31 })
