@@ -49,8 +49,13 @@ export function createUnsentQueue(farmId = FARM_ID) {
   return appendMutations([], [createMutation({ ...createLoadChange(), farmId })])
 }
 
+/** After a verification succeeds, GET /me returns its status too. */
 export function mockVerification(reply = createReply(ACTIVE_STATUS)) {
-  mockApi.onPost('/subscription/verify').reply(() => reply)
+  mockApi.onPost('/subscription/verify').reply(() => {
+    const [statusCode, body] = reply
+    if (statusCode === 200) mockApi.onGet('/me').reply(() => createReply(createUser(body)))
+    return reply
+  })
 }
 
 /** Answers the sync requests, so that the app is online. */

@@ -21,10 +21,11 @@ type VerificationOutcome = (typeof VERIFICATION_OUTCOMES)[number]
 export type PurchaseOutcome = VerificationOutcome | 'cancelled' | 'pending' | 'storeFailed'
 
 async function applyStatus(userId: string, status: Schemas['SubscriptionStatus']): Promise<void> {
-  // A pull that is in flight still has the previous status, so `status` is applied after it.
-  await syncAccount()
   const { user } = useSessionStore.getState()
-  if (user?.id === userId) await updateUser({ ...user, ...status })
+  if (user?.id !== userId) return
+  await updateUser({ ...user, ...status })
+  // The permissions of the user's farms depend on `status`.
+  void syncAccount()
 }
 
 /** Finishes the transaction only after a 200, so the store reports an unconfirmed one again. */
