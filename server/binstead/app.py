@@ -27,6 +27,7 @@ from binstead.subscriptions.commands import refresh_subscriptions
 from binstead.subscriptions.verifier import ReceiptVerifier
 from binstead.teardown import remove_async_teardown
 from binstead.truckloads import routes as truckload_routes
+from binstead.tutorials import routes as tutorial_routes
 from binstead.yards import routes as yard_routes
 
 MAX_REQUEST_BYTES = 256 * 1024
@@ -46,6 +47,7 @@ BLUEPRINTS = [
     ledger_routes.blueprint,
     truckload_routes.blueprint,
     export_routes.blueprint,
+    tutorial_routes.blueprint,
 ]
 
 
