@@ -7,7 +7,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'light',
-  web: { output: 'single', favicon: '../assets/icon.png' },
+  web: { output: 'single' },
   experiments: { reactCompiler: true },
 }
 
