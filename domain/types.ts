@@ -15,6 +15,7 @@ export type Bin = Schemas['Bin']
 export type BinShape = Bin['shape']
 export type LengthUnit = Bin['unit']
 export type GrainType = Schemas['GrainType']
+export type Tutorial = Schemas['Tutorial']
 export type WeightUnit = 'lb' | 'kg'
 
 /** Set on an entry that a pending mutation created or changed. */

@@ -11,10 +11,12 @@ import {
   readJson,
   removeKeys,
   removeKeysWithPrefix,
+  TUTORIALS_KEY,
   USER_KEY,
   writeJson,
 } from './storage'
 import { startSync, stopSync } from './sync/runner'
+import { loadTutorials } from './tutorials'
 import { closeDialog } from './useDialogStore'
 import { eraseSnapshots, loadSnapshots } from './useFarmStore'
 import { loadPreferences } from './usePreferencesStore'
@@ -29,11 +31,12 @@ async function startSession(user: User, token: string, tokenStorage: TokenStorag
   setCredentials({ token, onExpired: () => void endSession(tokenStorage, { hasExpired: true }) })
   useSessionStore.setState({ user, hasExpired: false })
   startSync()
+  void loadTutorials()
 }
 
 /** USER_KEY is removed last, so the next launch can finish an interrupted call. */
 async function eraseCache(userId: string): Promise<void> {
-  await eraseSnapshots(userId)
+  await Promise.all([eraseSnapshots(userId), removeKeys([TUTORIALS_KEY])])
   await removeKeys([USER_KEY])
 }
 

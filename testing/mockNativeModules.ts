@@ -21,6 +21,7 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ decimalSeparator: '.', digitGroupingSeparator: ',' }],
   getCalendars: () => [{ uses24hourClock: false, timeZone: process.env.TZ }],
 }))
+jest.mock('expo-video', () => jest.requireActual('./mockExpoVideo'))
 jest.mock('@sentry/react-native', () => ({
   init: jest.fn(),
   captureException: jest.fn(),

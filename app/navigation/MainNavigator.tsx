@@ -28,6 +28,7 @@ import { LoadLogScreen } from '@/app/truckloads/LoadLogScreen'
 import { NewLoadScreen } from '@/app/truckloads/NewLoadScreen'
 import { TransferScreen } from '@/app/truckloads/TransferScreen'
 import { VoidLoadScreen } from '@/app/truckloads/VoidLoadScreen'
+import { TutorialPlayerScreen } from '@/app/tutorials/TutorialPlayerScreen'
 import { ElementFormScreen } from '@/app/yards/ElementFormScreen'
 import { YardFormScreen } from '@/app/yards/YardFormScreen'
 import { YardLayoutScreen } from '@/app/yards/YardLayoutScreen'
@@ -62,6 +63,7 @@ export function MainNavigator(): ReactNode {
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="Invitation" component={InvitationScreen} />
       <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
+      <Stack.Screen name="TutorialPlayer" component={TutorialPlayerScreen} />
 
       <Stack.Group screenLayout={renderFarmLayout}>
         <Stack.Screen name="FarmSettings" component={FarmSettingsScreen} />
