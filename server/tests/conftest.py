@@ -1,8 +1,9 @@
-"""Fixtures for all server tests. One application and one migrated database serve the whole run."""
+"""Fixtures for all server tests. Each process has one application and one migrated database."""
 
 import os
 
 import pytest
+from sqlalchemy import make_url
 from sqlalchemy.orm import Session
 
 from binstead.app import create_app
@@ -14,16 +15,31 @@ from tests.mail_fakes import FakeMailer
 
 pytest_plugins = ["tests.farm_fixtures"]
 
+
+def get_test_database_url():
+    """Return TEST_DATABASE_URL, with the id of the pytest-xdist worker appended to its database."""
+    url = make_url(os.environ.get("TEST_DATABASE_URL") or "postgresql:///binstead_test")
+    if worker_id := os.environ.get("PYTEST_XDIST_WORKER"):
+        url = url.set(database=f"{url.database}_{worker_id}")
+    return url.render_as_string(hide_password=False)
+
+
 TEST_SETTINGS = Settings(
-    database_url=os.environ.get("TEST_DATABASE_URL", "postgresql:///binstead_test"),
+    database_url=get_test_database_url(),
     secret_key="secret-key-that-only-the-tests-use",
     public_url="https://binstead.example.com",
 )
 
 
+def pytest_sessionstart():
+    try:
+        prepare_database(TEST_SETTINGS.database_url, reset=True)
+    except SystemExit as error:
+        pytest.exit(f"{error} TEST_DATABASE_URL selects the server.", returncode=1)
+
+
 @pytest.fixture(scope="session")
 def shared_app():
-    prepare_database(TEST_SETTINGS.database_url, reset=True)
     app = create_app(TEST_SETTINGS, FakeMailer(), DevReceiptVerifier())
     app.testing = True
     return app
