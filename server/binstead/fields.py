@@ -9,12 +9,13 @@ from pydantic import AfterValidator, AwareDatetime, BeforeValidator, Field
 from binstead.schemas import JsonDecimal, RequestModel
 
 MAX_QUANTITY = 10_000_000
-MIN_OCCURRED_AT = datetime(1970, 1, 1, tzinfo=UTC)
+MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
+MAX_TIMESTAMP = datetime(9999, 1, 1, tzinfo=UTC)
 
 
-def clamp_to_now(value: datetime) -> datetime:
-    """A phone's clock can run ahead of the server's."""
-    return min(value, datetime.now(UTC)).astimezone(UTC)
+def _convert_to_utc(value: datetime) -> datetime:
+    """The conversion overflows near years 1 and 10000, and PostgreSQL rejects large offsets."""
+    return min(max(value, MIN_TIMESTAMP), MAX_TIMESTAMP).astimezone(UTC)
 
 
 def reject_coerced_number(value: object) -> object:
@@ -31,7 +32,8 @@ Quantity = Annotated[JsonDecimal, Field(ge=0, le=MAX_QUANTITY, decimal_places=1)
 PositiveQuantity = Annotated[Quantity, Field(gt=0)]
 MoisturePct = Annotated[JsonDecimal, Field(ge=0, le=40, decimal_places=4), NUMBER_ONLY]
 TestWeight = Annotated[JsonDecimal, Field(ge=1, le=100, decimal_places=2), NUMBER_ONLY]
-OccurredAt = Annotated[AwareDatetime, Field(ge=MIN_OCCURRED_AT), AfterValidator(clamp_to_now)]
+Timestamp = Annotated[AwareDatetime, AfterValidator(_convert_to_utc)]
+OccurredAt = Annotated[AwareDatetime, Field(ge=MIN_TIMESTAMP), AfterValidator(_convert_to_utc)]
 # Blank text is stored as null.
 ShortText = Annotated[str | None, Field(max_length=60), AfterValidator(lambda text: text or None)]
 

@@ -44,6 +44,8 @@ class BinRecord(SoftDeletableRecord):
     last_ledger_index: Mapped[int] = mapped_column(default=0)
     last_set_stock_index: Mapped[int] = mapped_column(default=0)
     last_set_stock_at: Mapped[datetime | None] = mapped_column(default=None)
+    # The same time as the client sent it, before it was clamped to the server's.
+    last_set_stock_client_time: Mapped[datetime | None] = mapped_column(default=None)
 
     @property
     def stock(self) -> Stock:

@@ -1,6 +1,7 @@
 """Adjustments: entries that set a bin's amount, grain or moisture directly."""
 
 from dataclasses import asdict
+from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
@@ -31,7 +32,28 @@ def create_adjustment(
         logged_by=actor.user_id,
     )
     append_entry(actor, bin_record, entry)
+    if request.kind == "setStock":
+        bin_record.last_set_stock_index = entry.ledger_index
+        bin_record.last_set_stock_at = entry.occurred_at
+        bin_record.last_set_stock_client_time = request.occurred_at
     return fetch_entry(Adjustment, entry.id)
+
+
+def resolve_adjustment_inclusion(
+    bin_record: BinRecord, occurred_at: datetime, is_included: bool | None
+) -> bool:
+    """Return whether the bin's latest setStock already counts a load.
+
+    `occurred_at` and `is_included` are the request's occurredAt and isIncludedInAdjustment.
+    """
+    adjusted_at = bin_record.last_set_stock_at
+    if is_included is None and adjusted_at is not None and occurred_at < adjusted_at:
+        message = f"occurredAt precedes the bin's setStock of {adjusted_at.isoformat()}"
+        raise ApiError("predatesAdjustment", message, bin_id=bin_record.id)
+
+    # Clamping sorts future times by their arrival, so only the clients' times give the order.
+    client_time = bin_record.last_set_stock_client_time
+    return is_included is True and client_time is not None and occurred_at < client_time
 
 
 def _resolve_set_stock(

@@ -1,10 +1,10 @@
-from datetime import datetime
+from datetime import UTC, datetime
 from decimal import Decimal
 from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, Identity, Index, Numeric, Text, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from binstead.farms.models import FarmResourceRecord
 from binstead.ledger.stock import EntryKind, Stock
@@ -64,6 +64,11 @@ class LedgerEntryRecord(FarmResourceRecord):
     void_reason: Mapped[str | None] = mapped_column(default=None)
     replaced_by_id: Mapped[UUID | None] = mapped_column(default=None)
     transfer_id: Mapped[UUID | None] = mapped_column(default=None)
+
+    @validates("occurred_at")
+    def clamp_to_now(self, _key: str, occurred_at: datetime) -> datetime:
+        """A phone's clock can run ahead of the server's."""
+        return min(occurred_at, datetime.now(UTC))
 
     @property
     def values(self) -> Stock:

@@ -1,6 +1,5 @@
 """The only writer of a bin's stock. Every function runs under the farm's lock."""
 
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, exists, select
@@ -47,31 +46,12 @@ def resolve_entry_target(
     return bin_record, stored_grain_type
 
 
-def resolve_adjustment_inclusion(
-    bin_record: BinRecord, occurred_at: datetime, is_included: bool | None
-) -> bool:
-    """Return whether the bin's latest setStock already counts a load of `occurred_at`.
-
-    `is_included` is the request's isIncludedInAdjustment, which only an earlier load needs.
-    """
-    adjusted_at = bin_record.last_set_stock_at
-    if adjusted_at is None or occurred_at >= adjusted_at:
-        return False
-    if is_included is None:
-        message = f"occurredAt precedes the bin's setStock of {adjusted_at.isoformat()}"
-        raise ApiError("predatesAdjustment", message, bin_id=bin_record.id)
-    return is_included
-
-
 def append_entry(actor: Actor, bin_record: BinRecord, entry: LedgerEntryRecord) -> None:
     entry.ledger_index = bin_record.last_ledger_index + 1
     entry.resulting_stock = _apply_record(bin_record.stock, entry)
     db.session.add(entry)
 
     bin_record.last_ledger_index = entry.ledger_index
-    if entry.kind == "setStock":
-        bin_record.last_set_stock_index = entry.ledger_index
-        bin_record.last_set_stock_at = entry.occurred_at
     _store_stock(actor, bin_record, entry.resulting_stock)
 
 

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import MISSING, AwareDatetime, Field
+from pydantic import MISSING, Field
 
 from binstead.fields import (
     MoisturePct,
@@ -10,6 +10,7 @@ from binstead.fields import (
     Quantity,
     ShortText,
     TestWeight,
+    Timestamp,
 )
 from binstead.ledger.schemas import Direction, PageQuery, Truckload
 from binstead.schemas import Name, Note, RequestModel, ResponseModel
@@ -73,8 +74,8 @@ class Transfer(ResponseModel):
 
 
 class TruckloadFilter(RequestModel):
-    start: AwareDatetime | None = Field(default=None, alias="from", description="Inclusive.")
-    end: AwareDatetime | None = Field(default=None, alias="to", description="Exclusive.")
+    start: Timestamp | None = Field(default=None, alias="from", description="Inclusive.")
+    end: Timestamp | None = Field(default=None, alias="to", description="Exclusive.")
     bin_id: UUID | None = None
     direction: Direction | None = None
 

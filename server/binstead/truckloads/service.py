@@ -8,15 +8,11 @@ from binstead.database import db
 from binstead.errors import ApiError
 from binstead.farms.access import Actor, NotFoundError
 from binstead.farms.resources import assign_fields, check_id_unused, get_resource
+from binstead.ledger.adjustments import resolve_adjustment_inclusion
 from binstead.ledger.models import LedgerEntryRecord
 from binstead.ledger.queries import fetch_entry
 from binstead.ledger.schemas import LOAD_KIND_BY_DIRECTION, Truckload
-from binstead.ledger.service import (
-    append_entry,
-    replay_ledger,
-    resolve_adjustment_inclusion,
-    resolve_entry_target,
-)
+from binstead.ledger.service import append_entry, replay_ledger, resolve_entry_target
 from binstead.truckloads.amounts import AMOUNT_FIELDS, WEIGHT_FIELDS, calculate_bushels
 from binstead.truckloads.schemas import TruckloadCorrection, TruckloadCreate, TruckloadVoid
 

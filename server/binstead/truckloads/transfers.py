@@ -7,15 +7,11 @@ from uuid import UUID, uuid4
 from binstead.bins.models import BinRecord
 from binstead.errors import ApiError
 from binstead.farms.access import Actor
+from binstead.ledger.adjustments import resolve_adjustment_inclusion
 from binstead.ledger.models import LedgerEntryRecord
 from binstead.ledger.queries import fetch_entry
 from binstead.ledger.schemas import Truckload
-from binstead.ledger.service import (
-    append_entry,
-    get_stock_before,
-    resolve_adjustment_inclusion,
-    resolve_entry_target,
-)
+from binstead.ledger.service import append_entry, get_stock_before, resolve_entry_target
 from binstead.ledger.stock import Stock, check_available
 from binstead.truckloads.amounts import calculate_dried_bushels
 from binstead.truckloads.schemas import Transfer, TransferCreate

@@ -1,6 +1,3 @@
-from tests.farm_client import get_error
-
-
 def list_values(farm, bin_id, field):
     """Return one field of each entry, oldest first."""
     return [entry[field] for entry in reversed(farm.get_history(bin_id)["items"])]
@@ -42,42 +39,3 @@ def test_page_boundary_between_a_correction_and_its_original_skips_neither(farm,
     entries = first_page["items"] + last_page["items"]
     assert [entry["id"] for entry in entries] == [replacement_id, original_id]
     assert last_page["nextCursor"] is None
-
-
-def test_stale_adjustment_reports_the_current_amount(farm, bin_id):
-    farm.create_load(bin_id, bushels=500)
-
-    response = farm.post_adjustment(bin_id, kind="setStock", expectedCurrentBu=0, currentBu=0)
-
-    assert (response.json["reason"], response.json["currentBu"]) == ("stockChanged", 500)
-
-
-def test_adjustment_cannot_be_voided(farm, bin_id):
-    adjustment_id = farm.create_set_stock(bin_id, currentBu=500)
-
-    assert get_error(farm.void_load(adjustment_id)) == (404, "notFound")
-
-
-def test_load_of_the_same_grain_keeps_the_bins_test_weight(farm, bin_id):
-    farm.create_load(bin_id)
-    farm.patch_bin(bin_id, testWeightLbPerBu=62.5)
-
-    farm.create_load(bin_id)
-
-    assert farm.get_bin(bin_id)["testWeightLbPerBu"] == 62.5
-
-
-def test_new_grain_sets_its_default_test_weight(farm, bin_id):
-    farm.create_load(bin_id, grainType="barley")
-
-    assert farm.get_bin(bin_id)["testWeightLbPerBu"] == 48
-
-
-def test_grain_restored_by_a_replay_sets_its_default_test_weight(farm, bin_id):
-    farm.create_load(bin_id, grainType="barley")
-    emptying_load_id = farm.create_load(bin_id, direction="out", grainType="barley")
-    farm.void_load(farm.create_load(bin_id, grainType="oats"))
-
-    farm.void_load(emptying_load_id)
-
-    assert farm.get_bin(bin_id)["testWeightLbPerBu"] == 48

@@ -70,3 +70,17 @@ def test_invalid_query_names_its_field(farm, field, value):
     response = farm.client.get(f"{farm.url}/truckloads", query_string={field: value})
 
     assert (response.status_code, response.json["field"]) == (422, field)
+
+
+@pytest.mark.parametrize(
+    "query",
+    [
+        {"from": "0001-01-01T00:00:00+14:00"},
+        {"from": "2020-01-01T00:00:00+23:00"},
+        {"to": "9999-12-31T23:59:59-12:00"},
+    ],
+)
+def test_extreme_date_filter_is_applied(farm, bin_id, query):
+    load_id = farm.create_load(bin_id)
+
+    assert list_ids(farm.get_log(**query)) == [load_id]

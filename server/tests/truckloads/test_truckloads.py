@@ -73,14 +73,6 @@ def test_future_time_is_clamped_to_the_servers(farm, bin_id):
     assert datetime.fromisoformat(load["occurredAt"]) <= datetime.now(UTC)
 
 
-def test_load_after_an_adjustment_cannot_be_included_in_it(farm, bin_id):
-    farm.create_set_stock(bin_id, currentBu=500)
-
-    farm.create_load(bin_id, isIncludedInAdjustment=True)
-
-    assert farm.get_bushels(bin_id) == 1500
-
-
 def test_existing_id_is_reported_before_any_stock_rule(farm, bin_id):
     load_id = farm.create_load(bin_id, bushels=10_000)
 

@@ -1,3 +1,5 @@
+from datetime import UTC, datetime
+
 import pytest
 
 from tests.farm_client import get_error, pick_fields
@@ -111,3 +113,9 @@ def test_saved_correction_with_a_new_key_is_a_duplicate(farm, load_id):
     replacement_id = farm.correct_load(load_id, bushels=900).json["id"]
 
     assert get_error(farm.correct_load(load_id, id=replacement_id)) == (409, "duplicateId")
+
+
+def test_future_time_of_a_correction_is_clamped_to_the_servers(farm, load_id):
+    replacement = farm.correct_load(load_id, occurredAt="2999-01-01T00:00:00Z").json
+
+    assert datetime.fromisoformat(replacement["occurredAt"]) <= datetime.now(UTC)
