@@ -5,6 +5,8 @@ from decimal import Decimal
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import ColumnElement
+
 from binstead.exports.csv_format import Cell, generate_csv
 from binstead.exports.schemas import TruckloadExportQuery
 from binstead.ledger.queries import SELECT_ENTRIES
@@ -17,11 +19,15 @@ BATCH_ROW_COUNT = 500
 
 
 def generate_truckloads_csv(farm_id: UUID, query: TruckloadExportQuery) -> Iterator[str]:
-    statement = SELECT_ENTRIES.where(build_log_condition(farm_id, query)).order_by(*LOG_ORDER)
+    # The condition is built before the first chunk, while an error can still set the status.
+    loads = _stream_loads(build_log_condition(farm_id, query))
+    return generate_csv(_build_columns(query.time_zone), loads)
+
+
+def _stream_loads(condition: ColumnElement[bool]) -> Iterator[Truckload]:
+    statement = SELECT_ENTRIES.where(condition).order_by(*LOG_ORDER)
     with execute_statement(statement.execution_options(yield_per=BATCH_ROW_COUNT)) as rows:
-        yield from generate_csv(
-            _build_columns(query.time_zone), map(Truckload.model_validate, rows)
-        )
+        yield from map(Truckload.model_validate, rows)
 
 
 def _build_columns(time_zone: ZoneInfo) -> dict[str, Callable[[Truckload], Cell]]:

@@ -1,4 +1,4 @@
-"""Look-ups and checks that all resources of a farm share. They run under the farm's lock."""
+"""Look-ups and checks that all resources of a farm share."""
 
 from collections.abc import Mapping
 from typing import TypeVar
@@ -27,10 +27,16 @@ def get_resource(record_type: type[RecordT], farm_id: UUID, resource_id: UUID) -
 
 def check_resource(record: RecordT | None, farm_id: UUID) -> RecordT:
     """Return `record` if it exists, belongs to the farm and is not deleted."""
-    if record is None or record.farm_id != farm_id:
-        raise NotFoundError
+    record = check_same_farm(record, farm_id)
     if isinstance(record, SoftDeletableRecord) and record.is_deleted:
         raise ApiError("deleted", f"{record.id} was deleted from {record.__tablename__}")
+    return record
+
+
+def check_same_farm(record: RecordT | None, farm_id: UUID) -> RecordT:
+    """Return `record` if it exists and belongs to the farm, even if it is deleted."""
+    if record is None or record.farm_id != farm_id:
+        raise NotFoundError
     return record
 
 

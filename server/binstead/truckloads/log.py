@@ -4,6 +4,9 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement
 
+from binstead.bins.models import BinRecord
+from binstead.database import db
+from binstead.farms.resources import check_same_farm
 from binstead.ledger.models import LedgerEntryRecord
 from binstead.ledger.queries import fetch_page
 from binstead.ledger.schemas import LOAD_KIND_BY_DIRECTION
@@ -18,6 +21,7 @@ def fetch_log_page(farm_id: UUID, query: TruckloadQuery) -> TruckloadPage:
 
 
 def build_log_condition(farm_id: UUID, log_filter: TruckloadFilter) -> ColumnElement[bool]:
+    """Raise NotFoundError if `log_filter` names a bin that the farm never had."""
     kinds = [
         kind
         for direction, kind in LOAD_KIND_BY_DIRECTION.items()
@@ -25,6 +29,7 @@ def build_log_condition(farm_id: UUID, log_filter: TruckloadFilter) -> ColumnEle
     ]
     condition = (LedgerEntryRecord.farm_id == farm_id) & LedgerEntryRecord.kind.in_(kinds)
     if log_filter.bin_id is not None:
+        check_same_farm(db.session.get(BinRecord, log_filter.bin_id), farm_id)
         condition &= LedgerEntryRecord.bin_id == log_filter.bin_id
     if log_filter.start is not None:
         condition &= LedgerEntryRecord.occurred_at >= log_filter.start

@@ -42,8 +42,8 @@ class Route(NamedTuple):
         method, url = self.request_line.format_map(ids).split()
         return app.url_map.bind("").match(urlsplit(url).path, method)
 
-    def get_query(self):
-        return dict(parse_qsl(urlsplit(self.request_line).query))
+    def build_query(self, ids):
+        return dict(parse_qsl(urlsplit(self.request_line.format_map(ids)).query))
 
     def build_body(self, ids):
         return self.body and {
@@ -68,14 +68,14 @@ FARM_ROUTES = [
     Route("POST /yards/{yard}/bins", EDITORS, FREE_WRITE, BIN),
     Route("PATCH /bins/{bin}", EDITORS, FREE_WRITE, NAME),
     Route("POST /bins/{bin}/adjustments", EDITORS, FREE_WRITE, ADJUSTMENT),
-    Route("GET /bins/{bin}/history", MEMBERS, NEVER_BLOCKED),
+    Route("GET /bins/{bin}/history?cursor={load}", MEMBERS, NEVER_BLOCKED),
     Route("POST /bins/{bin}/truckloads", EDITORS, PAID_WRITE, LOAD),
     Route("POST /bins/{bin}/transfers", EDITORS, PAID_WRITE, TRANSFER),
-    Route("GET /farms/{farm}/truckloads", MEMBERS, PAID_READ),
+    Route("GET /farms/{farm}/truckloads?binId={bin}&cursor={load}", MEMBERS, PAID_READ),
     Route("GET /truckloads/{load}", MEMBERS, NEVER_BLOCKED),
     Route("POST /truckloads/{load}/void", EDITORS, PAID_WRITE, {"voidReason": "Logged twice"}),
     Route("POST /truckloads/{load}/correct", EDITORS, PAID_WRITE, CORRECTION),
-    Route("GET /farms/{farm}/exports/truckloads?timeZone=UTC", MEMBERS, NEVER_BLOCKED),
+    Route("GET /farms/{farm}/exports/truckloads?timeZone=UTC&binId={bin}", MEMBERS, NEVER_BLOCKED),
     Route("GET /farms/{farm}/exports/inventory?timeZone=UTC", MEMBERS, NEVER_BLOCKED),
     Route("GET /farms/{farm}/grain-types", MEMBERS, NEVER_BLOCKED),
     Route("POST /farms/{farm}/grain-types", EDITORS, FREE_WRITE, GRAIN_TYPE),

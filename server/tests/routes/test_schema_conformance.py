@@ -57,7 +57,7 @@ def test_response_matches_the_schema(app, farm, ids, routes_by_operation_id, ope
         case.path_parameters = {
             name: str(value) for name, value in route.match_endpoint(app, ids)[1].items()
         }
-        case.query = route.get_query() | draw_field_subset(data, case.query)
+        case.query = route.build_query(ids) | draw_field_subset(data, case.query)
         if isinstance(case.body, dict):
             valid_body = route.build_body(ids | {"new": generate_id()})
             case.body = valid_body | draw_field_subset(data, case.body)
