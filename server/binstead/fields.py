@@ -18,20 +18,21 @@ def _convert_to_utc(value: datetime) -> datetime:
     return min(max(value, MIN_TIMESTAMP), MAX_TIMESTAMP).astimezone(UTC)
 
 
-def reject_coerced_number(value: object) -> object:
-    """Pydantic would read true as 1, and text such as "0e-99999" that NUMERIC cannot store."""
+def _parse_json_number(value: object) -> object:
+    # Pydantic would read true as 1, and text such as "0e-99999" that NUMERIC cannot store.
     if isinstance(value, bool | str):
         raise ValueError("must be a JSON number")
-    return value
+    # A double has 15 significant digits. The rest, as in 0.30000000000000004, is rounding error.
+    return float(f"{value:.15g}") if isinstance(value, float) else value
 
 
-NUMBER_ONLY = BeforeValidator(reject_coerced_number)
+JSON_NUMBER = BeforeValidator(_parse_json_number)
 
 # Bushels, pounds or kilograms.
-Quantity = Annotated[JsonDecimal, Field(ge=0, le=MAX_QUANTITY, decimal_places=1), NUMBER_ONLY]
+Quantity = Annotated[JsonDecimal, Field(ge=0, le=MAX_QUANTITY, decimal_places=1), JSON_NUMBER]
 PositiveQuantity = Annotated[Quantity, Field(gt=0)]
-MoisturePct = Annotated[JsonDecimal, Field(ge=0, le=40, decimal_places=4), NUMBER_ONLY]
-TestWeight = Annotated[JsonDecimal, Field(ge=1, le=100, decimal_places=2), NUMBER_ONLY]
+MoisturePct = Annotated[JsonDecimal, Field(ge=0, le=40, decimal_places=4), JSON_NUMBER]
+TestWeight = Annotated[JsonDecimal, Field(ge=1, le=100, decimal_places=2), JSON_NUMBER]
 Timestamp = Annotated[AwareDatetime, AfterValidator(_convert_to_utc)]
 OccurredAt = Annotated[AwareDatetime, Field(ge=MIN_TIMESTAMP), AfterValidator(_convert_to_utc)]
 # Blank text is stored as null.

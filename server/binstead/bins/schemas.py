@@ -5,12 +5,12 @@ from uuid import UUID
 from pydantic import MISSING, Field
 
 from binstead.bins.geometry import BinShape, LengthUnit
-from binstead.fields import MAX_QUANTITY, NUMBER_ONLY, TestWeight
+from binstead.fields import JSON_NUMBER, MAX_QUANTITY, TestWeight
 from binstead.schemas import JsonDecimal, Name, Note, RequestModel, ResponseModel
 
 # The range depends on the shape and the unit, so validate_dimensions checks it.
-Dimension = Annotated[JsonDecimal, Field(decimal_places=4), NUMBER_ONLY]
-RatedCapacity = Annotated[int, Field(ge=1, le=MAX_QUANTITY), NUMBER_ONLY]
+Dimension = Annotated[JsonDecimal, Field(decimal_places=4), JSON_NUMBER]
+RatedCapacity = Annotated[int, Field(ge=1, le=MAX_QUANTITY), JSON_NUMBER]
 
 
 class BinCreate(RequestModel):

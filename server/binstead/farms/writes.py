@@ -1,7 +1,7 @@
 """The one transaction that every change to a farm goes through."""
 
 from collections.abc import Callable
-from uuid import UUID
+from uuid import UUID, uuid5
 
 from flask import Response, request
 from pydantic import BaseModel
@@ -23,6 +23,7 @@ from binstead.farms.permissions import EDITOR, AccessPolicy
 from binstead.responses import make_empty_response
 from binstead.statements import execute_statement
 
+IDEMPOTENCY_KEY_HEADER = "Idempotency-Key"
 REVISION_HEADER = "Farm-Revision"
 
 # The row lock of this UPDATE serializes the writers of a farm.
@@ -88,9 +89,10 @@ def run_farm_write(
 
 
 def _read_idempotency_key() -> UUID | None:
-    header = request.headers.get("Idempotency-Key")
+    """Scope the key to the method and path, so that its reuse cannot skip a different write."""
+    header = request.headers.get(IDEMPOTENCY_KEY_HEADER)
     try:
-        return None if header is None else UUID(header)
+        return None if header is None else uuid5(UUID(header), f"{request.method} {request.path}")
     except ValueError as error:
         raise ApiError("malformedRequest", "Idempotency-Key must be a UUID") from error
 

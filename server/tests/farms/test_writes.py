@@ -74,6 +74,15 @@ def test_key_is_not_shared_between_users(farm, bin_id, join_farm):
     assert get_error(response) == (403, "roleForbidden")
 
 
+def test_key_reused_on_another_route_does_not_skip_that_write(farm, bin_id):
+    key = generate_id()
+    load_id = farm.create_load(bin_id, key=key)
+
+    farm.void_load(load_id, key=key)
+
+    assert farm.get_bushels(bin_id) == 0
+
+
 def test_key_must_be_a_uuid(farm):
     assert get_error(farm.post_yard(key="first")) == (400, "malformedRequest")
 

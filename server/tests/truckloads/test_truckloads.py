@@ -32,8 +32,19 @@ def test_ticket_is_stored_as_entered(farm, bin_id):
     assert pick_fields(farm.get_load(load_id), ticket) == ticket
 
 
-def test_blank_ticket_number_is_null(farm, bin_id):
-    assert farm.post_load(bin_id, ticketNo="  ").json["ticketNo"] is None
+@pytest.mark.parametrize(
+    ("field", "value", "expected"),
+    [
+        ("ticketNo", "  ", None),
+        ("counterparty", f" {'🌾' * 60} ", "🌾" * 60),
+        ("bushels", 0.1 + 0.2, 0.3),
+        ("moisturePct", 0.145 * 100, 14.5),
+        ("occurredAt", "2020-09-01T19:00:00-06:00", "2020-09-02T01:00:00Z"),
+    ],
+    ids=["blank", "emoji", "float-sum", "float-product", "utc-offset"],
+)
+def test_value_is_normalized(farm, bin_id, field, value, expected):
+    assert farm.post_load(bin_id, **{field: value}).json[field] == expected
 
 
 @pytest.mark.parametrize(
