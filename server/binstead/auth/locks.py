@@ -6,7 +6,7 @@ from binstead.database import db
 
 
 def lock_user(user_id: UUID) -> UserRecord:
-    """Serialize changes to a user and to the user's set of farms. Call it before locking a farm.
+    """Serialize a user's changes with the account's deletion. Call it before locking a farm.
 
     The lock is FOR NO KEY UPDATE, so farm writes that refer to the user do not wait for it.
     """

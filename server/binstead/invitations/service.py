@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
+from binstead.auth.locks import lock_user
 from binstead.auth.models import UserRecord
 from binstead.auth.rate_limits import RateLimit
 from binstead.database import db
@@ -24,6 +25,7 @@ def send_invitation(owner_id: UUID, request: InvitationCreate) -> Invitation:
     max_hits = get_settings().invitations_per_user_limit
     RateLimit("invitations per user", str(owner_id), max_hits, timedelta(days=1)).record_hit()
 
+    lock_user(owner_id)
     # The insert waits for a concurrent acceptance, so the membership check sees its result.
     invitation = get_invitation(_insert_invitation(request))
     _check_not_member(request)

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import func, select, update
 
+from binstead.auth.locks import lock_user
 from binstead.auth.models import UserRecord
 from binstead.database import db
 from binstead.errors import ApiError
@@ -22,6 +23,8 @@ def record_purchase(
 ) -> None:
     """Store `purchase` for its owner and commit. `claimant_id` is the user who sent a receipt."""
     _lock_subscriptions()
+    if claimant_id is not None:
+        lock_user(claimant_id)
     owner_id = _find_owner_id(purchase) or claimant_id
     if claimant_id is not None and owner_id != claimant_id:
         raise ApiError("accountMismatch", "purchase is bound to another user")

@@ -145,3 +145,12 @@ def test_deletion_during_writes_keeps_every_accepted_load(farm, driver, bin_id):
     assert deletion.status_code == 204
     assert set(statuses) <= {201, 401}
     assert farm.get_bushels(bin_id) == 100 * statuses.count(201)
+
+
+def test_write_during_the_owners_deletion_is_saved_or_not_found(farm, driver, bin_id):
+    post_loads = [lambda: driver.post_load(bin_id, bushels=100)] * 6
+
+    deletion, *responses = run_concurrently([lambda: farm.client.delete("/me"), *post_loads])
+
+    assert deletion.status_code == 204
+    assert {response.status_code for response in responses} <= {201, 404}

@@ -1,5 +1,6 @@
 import pytest
 
+from binstead.auth.rate_limits import RateLimit
 from tests.concurrency import run_concurrently
 from tests.farm_client import create_farm, get_error, pick_fields
 from tests.invitation_calls import create_invitation, post_invitation
@@ -115,3 +116,12 @@ def test_accepted_invitation_cannot_be_revoked(farm, invitation_url, close_invit
     response = farm.client.delete(invitation_url)
 
     assert get_error(response) == (409, "invitationAnswered")
+
+
+def test_owner_deleted_after_authorization_is_signed_out(farm, monkeypatch):
+    def delete_owner(rate_limit):
+        run_concurrently([lambda: farm.client.delete("/me")])
+
+    monkeypatch.setattr(RateLimit, "record_hit", delete_owner)
+
+    assert get_error(post_invitation(farm)) == (401, "unauthenticated")

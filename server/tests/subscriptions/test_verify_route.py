@@ -5,6 +5,7 @@ import pytest
 from binstead.subscriptions.entitlements import record_purchase
 from binstead.subscriptions.schemas import MAX_RECEIPT_LENGTH
 from binstead.subscriptions.verifier import StoreUnavailableError
+from tests.concurrency import run_concurrently
 from tests.subscriptions.api_calls import get_error, get_expiry, is_subscribed, send_receipt
 from tests.subscriptions.fake_verifier import NOW, PERIOD_END, build_key, build_purchase
 
@@ -106,3 +107,13 @@ def test_verifications_are_rate_limited(subscriber, settings):
     response = send_receipt(subscriber)
 
     assert get_error(response) == (429, "rateLimited")
+
+
+def test_account_deleted_during_the_store_call_is_signed_out(buyer, receipt_verifier, monkeypatch):
+    def verify_after_deletion(platform, receipt):
+        run_concurrently([lambda: buyer.delete("/me")])
+        return build_purchase()
+
+    monkeypatch.setattr(receipt_verifier, "verify_receipt", verify_after_deletion)
+
+    assert get_error(send_receipt(buyer)) == (401, "unauthenticated")
