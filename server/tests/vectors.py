@@ -12,7 +12,7 @@ VECTORS_DIRECTORY = Path(__file__).parents[2] / "test-vectors"
 
 def parametrize_vectors(filename, predicate=None):
     """Call the test once per case that satisfies `predicate`, as its `case` argument."""
-    cases = list(filter(predicate, json.loads((VECTORS_DIRECTORY / filename).read_text())))
+    cases = list(filter(predicate, json.loads((VECTORS_DIRECTORY / filename).read_bytes())))
     return pytest.mark.parametrize("case", cases, ids=lambda case: case["name"])
 
 

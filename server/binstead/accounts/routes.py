@@ -24,6 +24,6 @@ def update_account(body: UserUpdate) -> Response:
 
 @blueprint.delete("/me", responses={204: None})
 def delete_account() -> Response:
-    """Erase the user's personal data and owned farms. Loads on other farms stay."""
+    """Delete the account and its farms. Its loads on other farms lose their author."""
     service.delete_user(authenticate_user().id)
     return make_empty_response()

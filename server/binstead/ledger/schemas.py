@@ -88,7 +88,7 @@ class Truckload(BaseEntry):
 
 
 class Adjustment(BaseEntry):
-    """The amount of a setStock is its resultingBu."""
+    """For a setStock, resultingBu is the amount that was set."""
 
     kind: AdjustmentKind
     grain_type: str | None

@@ -42,6 +42,9 @@ class Route(NamedTuple):
         method, url = self.request_line.format_map(ids).split()
         return app.url_map.bind("").match(urlsplit(url).path, method)
 
+    def get_operation_id(self, app, ids):
+        return app.view_functions[self.match_endpoint(app, ids)[0]].__name__
+
     def build_query(self, ids):
         return dict(parse_qsl(urlsplit(self.request_line.format_map(ids)).query))
 

@@ -28,10 +28,7 @@ CHECKS = [not_a_server_error, content_type_conformance, response_schema_conforma
 @pytest.fixture
 def routes_by_operation_id(app, ids, farm, other_farm):
     ids["received_invitation"] = create_invitation(other_farm, email=farm.client.user["email"])
-    return {
-        app.view_functions[route.match_endpoint(app, ids)[0]].__name__: route
-        for route in FARM_ROUTES + USER_ROUTES
-    }
+    return {route.get_operation_id(app, ids): route for route in FARM_ROUTES + USER_ROUTES}
 
 
 def draw_field_subset(data, fields):
@@ -63,6 +60,8 @@ def test_response_matches_the_schema(app, farm, ids, routes_by_operation_id, ope
             case.body = valid_body | draw_field_subset(data, case.body)
     headers = {
         "Authorization": farm.client.environ_base["HTTP_AUTHORIZATION"],
+        # Most generated keys are malformed or repeated, so the write itself would not run.
+        "Idempotency-Key": generate_id(),
         # The WSGI transport does not decompress.
         "Accept-Encoding": "identity",
     }
