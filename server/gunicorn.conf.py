@@ -1,5 +1,6 @@
 """Read by `gunicorn` when it runs in this directory. Command-line options override it."""
 
+import gc
 import os
 
 wsgi_app = "binstead.wsgi:app"
@@ -12,3 +13,8 @@ threads = 5
 preload_app = True
 # Its default path is the same for all instances on a host.
 control_socket_disable = True
+
+
+def when_ready(server: object) -> None:
+    """Exempt the preloaded application's objects from the workers' garbage collections."""
+    gc.freeze()
