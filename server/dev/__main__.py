@@ -8,6 +8,7 @@ from werkzeug.serving import make_server
 
 from dev.app import create_dev_app
 from dev.database import get_database_url, prepare_database
+from dev.ports import check_port_available
 from dev.seed import seed_demo_farm
 
 # All interfaces, so that a phone on the same network can connect.
@@ -25,12 +26,13 @@ def run_server() -> None:
     # A log line for each poll would scroll the sign-in codes out of view.
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
 
+    check_port_available(host, port)
     prepare_database(database_url)
     app = create_dev_app(database_url, public_url)
     with app.app_context():
         seed_demo_farm()
     server = make_server(host, port, app, threaded=True)
-    print(f"Binstead API: http://{host}:{port}. Sign-in codes are printed here.", flush=True)
+    print(f"Binstead API: {public_url} (sign-in codes are printed here)", flush=True)
     server.serve_forever()
 
 

@@ -1,5 +1,6 @@
 """Stands in for SMTP: prints each message and serves it at GET /dev/mailbox?email=."""
 
+import sys
 from collections import defaultdict
 
 from flask import Response, jsonify, request
@@ -13,9 +14,9 @@ class DevMailbox:
 
     def send_message(self, message: MailMessage) -> None:
         self._messages_by_recipient[message.recipient].append(message)
-        print(
-            f"\nTo: {message.recipient}\nSubject: {message.subject}\n\n{message.body}", flush=True
-        )
+        text = f"\nTo: {message.recipient}\nSubject: {message.subject}\n\n{message.body}"
+        # On Windows, a redirected stdout has a legacy code page that lacks most of Unicode.
+        print(text.encode(sys.stdout.encoding, "replace").decode(sys.stdout.encoding), flush=True)
 
     def list_messages(self) -> Response:
         """Return the messages of the `email` query parameter, newest first."""

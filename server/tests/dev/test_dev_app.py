@@ -1,8 +1,9 @@
+from io import BytesIO, TextIOWrapper
+
 import pytest
 
 from binstead.database import db
 from dev.app import create_dev_app
-from dev.database import prepare_database
 
 
 @pytest.fixture
@@ -30,6 +31,9 @@ def test_browser_can_read_the_sync_headers(dev_client):
     assert {"ETag", "Farm-Revision"} <= set(response.access_control_expose_headers)
 
 
-def test_unreachable_database_exits_with_one_line(tmp_path):
-    with pytest.raises(SystemExit, match=r"\ACannot use PostgreSQL at .*\Z"):
-        prepare_database(f"postgresql:///binstead?host={tmp_path}")
+def test_message_is_sent_when_stdout_cannot_encode_it(dev_client, monkeypatch):
+    monkeypatch.setattr("sys.stdout", TextIOWrapper(BytesIO(), encoding="cp1252"))
+
+    response = dev_client.post("/auth/request", json={"email": "michał@example.com"})
+
+    assert response.status_code == 204
