@@ -24,15 +24,15 @@ REASON_BY_HTTP_STATUS: dict[int | None, ErrorReason] = {
 
 
 def register_error_handlers(app: Flask) -> None:
-    app.register_error_handler(ApiError, make_error_response)
+    app.register_error_handler(ApiError, _make_error_response)
     # Flask logs an unhandled exception and then passes it here as a 500.
-    app.register_error_handler(HTTPException, handle_http_error)
-    app.register_error_handler(OperationalError, handle_database_outage)
-    app.register_error_handler(PoolTimeoutError, handle_database_outage)
-    app.register_error_handler(MailUnavailableError, handle_mail_outage)
+    app.register_error_handler(HTTPException, _handle_http_error)
+    app.register_error_handler(OperationalError, _handle_database_outage)
+    app.register_error_handler(PoolTimeoutError, _handle_database_outage)
+    app.register_error_handler(MailUnavailableError, _handle_mail_outage)
 
 
-def make_error_response(error: ApiError) -> Response:
+def _make_error_response(error: ApiError) -> Response:
     body = error.body.model_dump_json(exclude_none=True)
     response = Response(body, error.status, mimetype="application/json")
     if error.body.reason == "unauthenticated":
@@ -54,20 +54,20 @@ def raise_request_error(error: ValidationError) -> NoReturn:
     raise ApiError("invalidField", f"{field}: {first_error['msg']}", field=field)
 
 
-def handle_http_error(error: HTTPException) -> Response:
+def _handle_http_error(error: HTTPException) -> Response:
     reason = REASON_BY_HTTP_STATUS.get(error.code, "malformedRequest")
-    response = make_error_response(ApiError(reason, error.description or error.name))
+    response = _make_error_response(ApiError(reason, error.description or error.name))
     if isinstance(error, MethodNotAllowed):
         response.allow.update(error.valid_methods or [])
     return response
 
 
-def handle_database_outage(error: OperationalError | PoolTimeoutError) -> Response:
+def _handle_database_outage(error: OperationalError | PoolTimeoutError) -> Response:
     # Later lines can hold PostgreSQL's DETAIL, which quotes row values.
     logger.error("database is unavailable: %s", str(error).splitlines()[0])
-    return make_error_response(ApiError("databaseUnavailable", "database is unavailable; retry"))
+    return _make_error_response(ApiError("databaseUnavailable", "database is unavailable; retry"))
 
 
-def handle_mail_outage(error: MailUnavailableError) -> Response:
+def _handle_mail_outage(error: MailUnavailableError) -> Response:
     logger.error("mail delivery failed: %s", error)
-    return make_error_response(ApiError("mailUnavailable", "email was not sent; retry"))
+    return _make_error_response(ApiError("mailUnavailable", "email was not sent; retry"))

@@ -5,6 +5,7 @@ from typing import Literal, TypedDict, Unpack
 from uuid import UUID
 
 from pydantic import ConfigDict
+from pydantic.alias_generators import to_camel
 from pydantic.json_schema import SkipJsonSchema
 
 from binstead.error_reasons import STATUS_BY_REASON, ErrorReason
@@ -52,3 +53,18 @@ class ApiError(Exception):
         super().__init__(message)
         self.status = STATUS_BY_REASON[reason]
         self.body = ErrorBody(reason=reason, message=message, **details)
+
+
+class NotFoundError(ApiError):
+    """The same error for a missing resource and another farm's, so neither is disclosed."""
+
+    def __init__(self) -> None:
+        super().__init__("notFound", "resource does not exist on any farm of the caller")
+
+
+class InvalidFieldError(ApiError):
+    """`name` is the snake_case name of a request field, and `problem` continues the sentence."""
+
+    def __init__(self, name: str, problem: str) -> None:
+        field = to_camel(name)
+        super().__init__("invalidField", f"{field} {problem}", field=field)

@@ -1,12 +1,18 @@
-"""Request field types that several farm resources share."""
+"""Request field types that several packages share."""
 
 from datetime import UTC, datetime
 from typing import Annotated
-from uuid import UUID
 
-from pydantic import AfterValidator, AwareDatetime, BeforeValidator, Field
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BeforeValidator,
+    EmailStr,
+    Field,
+    StringConstraints,
+)
 
-from binstead.schemas import JsonDecimal, RequestModel
+from binstead.schemas import JsonDecimal
 
 MAX_QUANTITY = 10_000_000
 MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
@@ -26,6 +32,13 @@ def _parse_json_number(value: object) -> object:
     return float(f"{value:.15g}") if isinstance(value, float) else value
 
 
+def _normalize_email(email: str) -> str:
+    # Mail software decodes an RFC 2047 encoded word into another address or a line break.
+    if "=?" in email:
+        raise ValueError("email must not contain '=?'")
+    return email.lower()
+
+
 JSON_NUMBER = BeforeValidator(_parse_json_number)
 
 # Bushels, pounds or kilograms.
@@ -35,9 +48,9 @@ MoisturePct = Annotated[JsonDecimal, Field(ge=0, le=40, decimal_places=4), JSON_
 TestWeight = Annotated[JsonDecimal, Field(ge=1, le=100, decimal_places=2), JSON_NUMBER]
 Timestamp = Annotated[AwareDatetime, AfterValidator(_convert_to_utc)]
 OccurredAt = Annotated[AwareDatetime, Field(ge=MIN_TIMESTAMP), AfterValidator(_convert_to_utc)]
+
+Name = Annotated[str, StringConstraints(min_length=1, max_length=60)]
+Note = Annotated[str, StringConstraints(max_length=1000)]
+Email = Annotated[EmailStr, AfterValidator(_normalize_email)]
 # Blank text is stored as null.
 ShortText = Annotated[str | None, Field(max_length=60), AfterValidator(lambda text: text or None)]
-
-
-class IdPath(RequestModel):
-    id: UUID

@@ -45,16 +45,16 @@ def configure_logging() -> None:
 
 
 def register_request_logging(app: Flask) -> None:
-    app.before_request(start_request)
-    app.after_request(log_response)
+    app.before_request(_start_request)
+    app.after_request(_log_response)
 
 
-def start_request() -> None:
+def _start_request() -> None:
     g.request_id = uuid4().hex
     g.started_at = time.perf_counter()
 
 
-def log_response(response: Response) -> Response:
+def _log_response(response: Response) -> Response:
     duration_ms = (time.perf_counter() - g.started_at) * 1000
     path = quote(request.path)
     logger.info("%s %s %s %.0f ms", request.method, path, response.status_code, duration_ms)

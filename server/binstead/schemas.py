@@ -1,31 +1,17 @@
-"""The base classes and shared field types of the request and response models."""
+"""The base classes of the request and response models."""
 
 from decimal import Decimal
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import (
-    AfterValidator,
     BaseModel,
     ConfigDict,
-    EmailStr,
     PlainSerializer,
-    StringConstraints,
     WithJsonSchema,
     field_validator,
 )
 from pydantic.alias_generators import to_camel
-
-
-def normalize_email(email: str) -> str:
-    # Mail software decodes an RFC 2047 encoded word into another address or a line break.
-    if "=?" in email:
-        raise ValueError("email must not contain '=?'")
-    return email.lower()
-
-
-Name = Annotated[str, StringConstraints(min_length=1, max_length=60)]
-Note = Annotated[str, StringConstraints(max_length=1000)]
-Email = Annotated[EmailStr, AfterValidator(normalize_email)]
 
 # Pydantic's default for a Decimal is a JSON string.
 JsonDecimal = Annotated[
@@ -66,3 +52,7 @@ class ResponseModel(BaseModel):
         from_attributes=True,
         json_schema_serialization_defaults_required=True,
     )
+
+
+class IdPath(RequestModel):
+    id: UUID

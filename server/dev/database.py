@@ -22,7 +22,7 @@ def get_database_url() -> str:
 def prepare_database(database_url: str, *, reset: bool = False) -> None:
     """Create the database if it is missing, and migrate it. Exit if PostgreSQL is unreachable."""
     try:
-        create_database(database_url, reset=reset)
+        _create_database(database_url, reset=reset)
     except OperationalError as error:
         cause = str(error.orig).splitlines()[0]
         sys.exit(f"Cannot use PostgreSQL at {make_url(database_url)}. Is it running? ({cause})")
@@ -30,7 +30,7 @@ def prepare_database(database_url: str, *, reset: bool = False) -> None:
     command.upgrade(config, "head")
 
 
-def create_database(database_url: str, *, reset: bool) -> None:
+def _create_database(database_url: str, *, reset: bool) -> None:
     url = make_url(database_url)
     engine = create_engine(
         url.set(database="postgres"),

@@ -6,16 +6,15 @@ from typing import TypeVar
 from uuid import UUID, uuid4
 
 from pydantic import BaseModel
-from sqlalchemy import select
 
-from binstead.auth.models import UserRecord
+from binstead.auth.service import find_or_create_user
 from binstead.bins.schemas import BinCreate, BinUpdate
 from binstead.bins.service import create_bin, update_bin
 from binstead.database import db
 from binstead.farms.access import Actor
 from binstead.farms.models import FarmRecord
 from binstead.farms.schemas import FarmCreate
-from binstead.farms.service import create_farm
+from binstead.farms.service import insert_farm
 from binstead.grain_types.schemas import GrainTypeCreate
 from binstead.grain_types.service import create_grain_type
 from binstead.ledger.adjustments import create_adjustment
@@ -37,7 +36,6 @@ from dev.seed_schemas import (
     EventSeed,
     FarmSeed,
     HaulSeed,
-    MemberSeed,
     RequestFields,
     TransferSeed,
     YardSeed,
@@ -76,23 +74,15 @@ def seed_farm(farm: FarmSeed) -> Actor:
 def _seed_members(farm: FarmSeed) -> dict[str, Actor]:
     actors = {}
     for member in farm.members:
-        user = _seed_user(member)
+        user = find_or_create_user(member.email)
+        user.display_name = member.display_name
         if member.role == "owner":
             user.subscription_expires_at = datetime.now(UTC) + PAID_PERIOD
-            create_farm(user.id, FarmCreate(id=farm.id, name=farm.name))
+            insert_farm(user.id, FarmCreate(id=farm.id, name=farm.name))
         else:
             db.session.add(MembershipRecord(farm_id=farm.id, user_id=user.id, role=member.role))
         actors[member.display_name] = Actor(user.id, farm.id)
     return actors
-
-
-def _seed_user(member: MemberSeed) -> UserRecord:
-    existing_user = db.session.scalar(select(UserRecord).filter_by(email=member.email))
-    user = existing_user or UserRecord(email=member.email)
-    user.display_name = member.display_name
-    db.session.add(user)
-    db.session.flush()
-    return user
 
 
 def _seed_yard(actor: Actor, yard: YardSeed) -> dict[str, UUID]:

@@ -9,8 +9,9 @@ from binstead.auth.models import UserRecord
 from binstead.blueprints import create_blueprint
 from binstead.database import db
 from binstead.errors import ApiError
+from binstead.fields import Email
 from binstead.responses import make_empty_response
-from binstead.schemas import Email, RequestModel
+from binstead.schemas import RequestModel
 from binstead.subscriptions.models import SubscriptionRecord
 
 blueprint = create_blueprint("dev_subscriptions", is_public=True)

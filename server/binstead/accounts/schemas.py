@@ -1,4 +1,5 @@
-from binstead.schemas import Name, RequestModel
+from binstead.fields import Name
+from binstead.schemas import RequestModel
 
 
 class UserUpdate(RequestModel):

@@ -9,17 +9,16 @@ from binstead.auth.models import SignInCodeRecord
 from binstead.auth.schemas import User
 from binstead.bins.models import BinRecord
 from binstead.database import db
+from binstead.farms.locks import lock_farm
 from binstead.farms.models import FarmRecord
-from binstead.farms.writes import INCREMENT_REVISION
 from binstead.invitations.models import InvitationRecord
 from binstead.ledger.models import LedgerEntryRecord
 from binstead.members.models import MembershipRecord
-from binstead.statements import execute_statement
 
 
 def rename_user(user_id: UUID, display_name: str) -> User:
     user = lock_user(user_id)
-    _increment_farm_revisions(user_id)
+    _lock_related_farms(user_id)
     user.display_name = display_name
     db.session.commit()
     return User.model_validate(user)
@@ -28,7 +27,7 @@ def rename_user(user_id: UUID, display_name: str) -> User:
 def delete_user(user_id: UUID) -> None:
     """Foreign keys delete the dependent rows, and clear the author of loads on other farms."""
     user = lock_user(user_id)
-    farm_ids = _increment_farm_revisions(user_id)
+    farm_ids = _lock_related_farms(user_id)
     db.session.execute(delete(FarmRecord).filter_by(owner_id=user_id))
     delete_member_responses(farm_ids, user_id)
     anonymize_author(farm_ids, user_id)
@@ -38,7 +37,7 @@ def delete_user(user_id: UUID) -> None:
     db.session.commit()
 
 
-def _increment_farm_revisions(user_id: UUID) -> Sequence[UUID]:
+def _lock_related_farms(user_id: UUID) -> Sequence[UUID]:
     """Lock each farm whose snapshot can show the user, former farms included. Return the ids."""
     query = union(
         select(MembershipRecord.farm_id).filter_by(user_id=user_id),
@@ -48,5 +47,5 @@ def _increment_farm_revisions(user_id: UUID) -> Sequence[UUID]:
     # A fixed order keeps two users who share farms from deadlocking.
     farm_ids = sorted(db.session.scalars(query))
     for farm_id in farm_ids:
-        execute_statement(INCREMENT_REVISION, farm_id=farm_id)
+        lock_farm(farm_id)
     return farm_ids

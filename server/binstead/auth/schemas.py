@@ -5,7 +5,8 @@ from uuid import UUID
 from pydantic import StringConstraints, computed_field
 
 from binstead.farms.permissions import is_subscription_active
-from binstead.schemas import Email, RequestModel, ResponseModel
+from binstead.fields import Email
+from binstead.schemas import RequestModel, ResponseModel
 
 
 class CodeRequest(RequestModel):

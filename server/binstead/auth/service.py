@@ -49,16 +49,18 @@ def send_code(email: str, client_address: str) -> None:
 def verify_code(email: str, code: str, client_address: str) -> Session:
     _get_address_limit(client_address).record_hit()
     _consume_code(email, code)
-    user = db.session.scalar(select(UserRecord).filter_by(email=email)) or _create_user(email)
+    user = find_or_create_user(email)
     token = issue_token(user.id)
     db.session.commit()
     return Session(token=token, user=User.model_validate(user))
 
 
-def _create_user(email: str) -> UserRecord:
-    user = UserRecord(email=email)
-    db.session.add(user)
-    db.session.flush()
+def find_or_create_user(email: str) -> UserRecord:
+    user = db.session.scalar(select(UserRecord).filter_by(email=email))
+    if user is None:
+        user = UserRecord(email=email)
+        db.session.add(user)
+        db.session.flush()
     return user
 
 

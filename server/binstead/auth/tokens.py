@@ -33,13 +33,13 @@ class UnauthenticatedError(ApiError):
         super().__init__("unauthenticated", "bearer token is missing, revoked or expired")
 
 
-def hash_token(token: str) -> bytes:
+def _hash_token(token: str) -> bytes:
     return hashlib.sha256(token.encode()).digest()
 
 
 def issue_token(user_id: UUID) -> str:
     token = secrets.token_urlsafe(32)
-    db.session.add(SessionTokenRecord(token_hash=hash_token(token), user_id=user_id))
+    db.session.add(SessionTokenRecord(token_hash=_hash_token(token), user_id=user_id))
     return token
 
 
@@ -53,7 +53,7 @@ def read_token_hash() -> bytes:
     authorization = request.authorization
     if authorization is None or authorization.type != "bearer" or not authorization.token:
         raise UnauthenticatedError
-    return hash_token(authorization.token)
+    return _hash_token(authorization.token)
 
 
 def authenticate_user() -> UserRecord:

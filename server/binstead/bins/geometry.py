@@ -4,9 +4,7 @@ from collections.abc import Mapping
 from decimal import Decimal
 from typing import Literal
 
-from pydantic.alias_generators import to_camel
-
-from binstead.errors import ApiError
+from binstead.errors import InvalidFieldError
 from binstead.units import BUSHELS_PER_CUBIC_FOOT, METRES_PER_FOOT, round_half_up
 
 BinShape = Literal["roundFlat", "roundHopper", "rectFlat"]
@@ -33,9 +31,8 @@ def validate_dimensions(
     for name in DIMENSION_NAMES_BY_SHAPE[shape]:
         value = values.get(name)
         if value is None or not 0 < value <= maximum:
-            field = to_camel(name)
-            message = f"{field} must be greater than 0 and at most {maximum} {unit}, got {value}"
-            raise ApiError("invalidField", message, field=field)
+            problem = f"must be greater than 0 and at most {maximum} {unit}, got {value}"
+            raise InvalidFieldError(name, problem)
         dimensions[name] = value
     return dimensions
 
@@ -53,7 +50,7 @@ def calculate_capacity(shape: BinShape, unit: LengthUnit, dimensions: Dimensions
 
     capacity_bu = int(round_half_up(volume * BUSHELS_PER_CUBIC_FOOT, 0))
     if capacity_bu == 0:
-        raise ApiError("invalidField", "dimensions give capacityBu 0", field="capacityBu")
+        raise InvalidFieldError("capacity_bu", "rounds to 0 for these dimensions")
     return capacity_bu
 
 

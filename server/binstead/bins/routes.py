@@ -5,7 +5,7 @@ from binstead.bins.models import BinRecord
 from binstead.bins.schemas import Bin, BinCreate, BinUpdate
 from binstead.blueprints import create_blueprint
 from binstead.farms.writes import run_farm_write
-from binstead.fields import IdPath
+from binstead.schemas import IdPath
 from binstead.yards.models import YardRecord
 
 blueprint = create_blueprint("bins")

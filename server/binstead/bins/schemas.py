@@ -5,8 +5,8 @@ from uuid import UUID
 from pydantic import MISSING, Field
 
 from binstead.bins.geometry import BinShape, LengthUnit
-from binstead.fields import JSON_NUMBER, MAX_QUANTITY, TestWeight
-from binstead.schemas import JsonDecimal, Name, Note, RequestModel, ResponseModel
+from binstead.fields import JSON_NUMBER, MAX_QUANTITY, Name, Note, TestWeight
+from binstead.schemas import JsonDecimal, RequestModel, ResponseModel
 
 # The range depends on the shape and the unit, so validate_dimensions checks it.
 Dimension = Annotated[JsonDecimal, Field(decimal_places=4), JSON_NUMBER]

@@ -14,7 +14,7 @@ from binstead.bins.geometry import (
 from binstead.bins.models import BinRecord
 from binstead.bins.schemas import Bin, BinCreate, BinUpdate
 from binstead.database import db
-from binstead.errors import ApiError
+from binstead.errors import ApiError, InvalidFieldError
 from binstead.farms.access import Actor
 from binstead.farms.resources import assign_fields, check_id_unused, check_limit, get_resource
 from binstead.ledger.stock import check_capacity
@@ -36,8 +36,7 @@ def create_bin(actor: Actor, yard_id: UUID, request: BinCreate) -> Bin:
     check_id_unused(BinRecord, request.id)
     element = get_resource(LayoutElementRecord, actor.farm_id, request.layout_element_id)
     if element.yard_id != yard_id or element.kind not in ELEMENT_KIND_BY_SHAPE.values():
-        message = f"layoutElementId must be a storage element of yard {yard_id}"
-        raise ApiError("invalidField", message, field="layoutElementId")
+        raise InvalidFieldError("layout_element_id", f"must be a storage element of yard {yard_id}")
     if element.bin_id is not None:
         raise ApiError("elementHasBin", f"element has bin {element.bin_id}", bin_id=element.bin_id)
     check_limit(BinRecord, actor.farm_id, "bins")

@@ -25,7 +25,7 @@ def generate_csv(
     writer = csv.writer(buffer)
     writer.writerow(columns)
     for item in items:
-        writer.writerow(format_cell(get_cell(item)) for get_cell in columns.values())
+        writer.writerow(_format_cell(get_cell(item)) for get_cell in columns.values())
         if buffer.tell() >= CHUNK_LENGTH:
             yield buffer.getvalue()
             buffer.seek(0)
@@ -33,7 +33,7 @@ def generate_csv(
     yield buffer.getvalue()
 
 
-def format_cell(cell: Cell) -> str:
+def _format_cell(cell: Cell) -> str:
     match cell:
         case None:
             return ""

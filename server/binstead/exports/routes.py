@@ -9,7 +9,7 @@ from binstead.exports.inventory import generate_inventory_csv
 from binstead.exports.schemas import ExportQuery, TruckloadExportQuery
 from binstead.exports.truckloads import generate_truckloads_csv
 from binstead.farms.access import authorize_farm_read
-from binstead.fields import IdPath
+from binstead.schemas import IdPath
 
 blueprint = create_blueprint("exports")
 

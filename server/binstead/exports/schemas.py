@@ -9,7 +9,7 @@ from binstead.truckloads.schemas import TruckloadFilter
 TIME_ZONE_NAMES = available_timezones()
 
 
-def check_time_zone_name(name: str) -> str:
+def _check_time_zone_name(name: str) -> str:
     """ZoneInfo opens its key as a file path, so a key such as "America" raises OSError."""
     if name not in TIME_ZONE_NAMES:
         raise ValueError("must be an IANA time zone name, such as America/Regina")
@@ -17,7 +17,7 @@ def check_time_zone_name(name: str) -> str:
 
 
 class ExportQuery(RequestModel):
-    time_zone: Annotated[ZoneInfo, BeforeValidator(check_time_zone_name)]
+    time_zone: Annotated[ZoneInfo, BeforeValidator(_check_time_zone_name)]
 
 
 class TruckloadExportQuery(TruckloadFilter, ExportQuery):

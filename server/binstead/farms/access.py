@@ -9,7 +9,7 @@ from sqlalchemy.orm import aliased
 
 from binstead.auth.models import SessionTokenRecord, UserRecord
 from binstead.auth.tokens import SELECT_TOKEN_USER_ID, UnauthenticatedError, read_token_hash
-from binstead.errors import ApiError
+from binstead.errors import NotFoundError
 from binstead.farms.models import FarmRecord, FarmResourceRecord
 from binstead.farms.permissions import (
     ANY_MEMBER,
@@ -63,13 +63,6 @@ class Actor:
 
     user_id: UUID
     farm_id: UUID
-
-
-class NotFoundError(ApiError):
-    """The same error for a missing resource and another farm's, so neither is disclosed."""
-
-    def __init__(self) -> None:
-        super().__init__("notFound", "resource does not exist on any farm of the caller")
 
 
 def identify_actor(resource_type: ResourceType, resource_id: UUID) -> Actor:

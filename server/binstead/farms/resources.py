@@ -7,8 +7,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from binstead.database import db
-from binstead.errors import ApiError, LimitName
-from binstead.farms.access import NotFoundError
+from binstead.errors import ApiError, LimitName, NotFoundError
 from binstead.farms.models import FarmResourceRecord, SoftDeletableRecord
 
 RecordT = TypeVar("RecordT", bound=FarmResourceRecord)

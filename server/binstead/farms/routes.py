@@ -2,16 +2,15 @@ from flask import Response, request
 
 from binstead.auth.tokens import authenticate_user
 from binstead.blueprints import create_blueprint
-from binstead.database import db
 from binstead.farms import service
 from binstead.farms.access import authorize_farm_read
 from binstead.farms.models import FarmRecord
 from binstead.farms.permissions import OWNER_EVEN_IF_READ_ONLY
 from binstead.farms.schemas import Farm, FarmCreate, FarmSummaryList, FarmUpdate
-from binstead.farms.snapshot import Snapshot, calculate_etag, load_snapshot
+from binstead.farms.snapshot import Snapshot, begin_consistent_read, calculate_etag, load_snapshot
 from binstead.farms.writes import REVISION_HEADER, run_farm_write
-from binstead.fields import IdPath
 from binstead.responses import make_empty_response, make_json_response
+from binstead.schemas import IdPath
 
 blueprint = create_blueprint("farms")
 
@@ -19,14 +18,13 @@ blueprint = create_blueprint("farms")
 @blueprint.get("/farms", responses={200: FarmSummaryList})
 def list_farms() -> Response:
     """List the caller's farms, oldest first."""
-    return make_json_response(FarmSummaryList(service.list_farms(authenticate_user().id)))
+    return make_json_response(service.list_farms(authenticate_user().id))
 
 
 @blueprint.post("/farms", responses={201: Farm})
 def create_farm(body: FarmCreate) -> Response:
     """Create a farm. The same id from the same owner returns the existing farm."""
     farm = service.create_farm(authenticate_user().id, body)
-    db.session.commit()
     response = make_json_response(Farm.model_validate(farm), 201)
     response.headers[REVISION_HEADER] = farm.revision
     return response
@@ -47,16 +45,14 @@ def delete_farm(path: IdPath) -> Response:
 @blueprint.get("/farms/<uuid:id>/snapshot", responses={200: Snapshot, 304: None})
 def get_snapshot(path: IdPath) -> Response:
     """Return the whole farm, or 304 if If-None-Match has its current ETag."""
-    db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    farm = authorize_farm_read(path.id)
-    etag = calculate_etag(farm)
-    # A compressing proxy can weaken the tag or append a suffix such as "-gzip" to it.
-    if etag in request.headers.get("If-None-Match", ""):
-        response = make_empty_response(304)
-    else:
-        response = make_json_response(load_snapshot(farm))
-    # The default ROLLBACK would make psycopg discard the connection's prepared statements.
-    db.session.commit()
+    with begin_consistent_read():
+        farm = authorize_farm_read(path.id)
+        etag = calculate_etag(farm)
+        # A compressing proxy can weaken the tag or append a suffix such as "-gzip" to it.
+        is_unchanged = etag in request.headers.get("If-None-Match", "")
+        snapshot = None if is_unchanged else load_snapshot(farm)
+
+    response = make_empty_response(304) if snapshot is None else make_json_response(snapshot)
     response.set_etag(etag, weak=True)
     response.headers["Cache-Control"] = "no-store"
     return response

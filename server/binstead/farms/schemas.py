@@ -3,8 +3,9 @@ from uuid import UUID
 
 from pydantic import RootModel
 
+from binstead.fields import Name
 from binstead.members.models import Role
-from binstead.schemas import Name, RequestModel, ResponseModel
+from binstead.schemas import RequestModel, ResponseModel
 
 
 class FarmCreate(RequestModel):
@@ -38,11 +39,3 @@ class FarmSummary(Farm):
 
 class FarmSummaryList(RootModel[list[FarmSummary]]):
     pass
-
-
-class Member(ResponseModel):
-    user_id: UUID
-    display_name: str | None
-    email: str
-    role: Role
-    joined_at: datetime

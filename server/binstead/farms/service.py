@@ -11,14 +11,16 @@ from binstead.farms.access import MEMBER_FARMS, Actor, build_farm_summary
 from binstead.farms.models import FarmRecord
 from binstead.farms.permissions import is_subscription_active
 from binstead.farms.resources import DuplicateIdError
-from binstead.farms.schemas import Farm, FarmCreate, FarmSummary, FarmUpdate
+from binstead.farms.schemas import Farm, FarmCreate, FarmSummaryList, FarmUpdate
 from binstead.grain_types.service import add_built_in_grain_types
 from binstead.members.models import MembershipRecord
 
 
-def list_farms(user_id: UUID) -> list[FarmSummary]:
+def list_farms(user_id: UUID) -> FarmSummaryList:
     query = select(MEMBER_FARMS).filter_by(member_id=user_id).order_by(MEMBER_FARMS.c.created_at)
-    return [build_farm_summary(row) for row in db.session.execute(query).mappings()]
+    return FarmSummaryList(
+        [build_farm_summary(row) for row in db.session.execute(query).mappings()]
+    )
 
 
 def create_farm(owner_id: UUID, request: FarmCreate) -> FarmRecord:
@@ -30,7 +32,13 @@ def create_farm(owner_id: UUID, request: FarmCreate) -> FarmRecord:
             raise DuplicateIdError(request.id)
         return farm
     _check_farm_limit(owner)
+    farm = insert_farm(owner_id, request)
+    db.session.commit()
+    return farm
 
+
+def insert_farm(owner_id: UUID, request: FarmCreate) -> FarmRecord:
+    """Add a farm with its owner's membership and the built-in grain types."""
     now = datetime.now(UTC)
     farm = FarmRecord(**request.model_dump(), owner_id=owner_id, created_at=now, updated_at=now)
     db.session.add(farm)

@@ -1,20 +1,23 @@
 """Everything that the app caches of one farm, as of one revision."""
 
 import hashlib
+from collections.abc import Iterator
+from contextlib import contextmanager
 
 from sqlalchemy import bindparam, select
 
-from binstead.auth.models import UserRecord
 from binstead.bins.models import BinRecord
 from binstead.bins.schemas import Bin
 from binstead.bins.service import SELECT_BINS
-from binstead.farms.schemas import Farm, FarmSummary, Member, Permissions
+from binstead.database import db
+from binstead.farms.schemas import Farm, FarmSummary, Permissions
 from binstead.grain_types.schemas import GrainType
 from binstead.grain_types.service import SELECT_FARM_GRAIN_TYPES
 from binstead.ledger.models import LedgerEntryRecord
 from binstead.ledger.queries import SELECT_ENTRIES
 from binstead.ledger.schemas import LedgerEntry
-from binstead.members.models import MembershipRecord
+from binstead.members.schemas import Member
+from binstead.members.service import SELECT_FARM_MEMBERS
 from binstead.schemas import ResponseModel
 from binstead.statements import fetch_dicts
 from binstead.yards.models import LayoutElementRecord, YardRecord
@@ -46,18 +49,24 @@ QUERIES_BY_FIELD = {
         BinRecord.farm_id == bindparam("farm_id"), ~BinRecord.is_deleted
     ).order_by(BinRecord.created_at),
     "grain_types": SELECT_FARM_GRAIN_TYPES,
-    "members": select(MembershipRecord, UserRecord.display_name, UserRecord.email)
-    .join_from(MembershipRecord, UserRecord)
-    .where(MembershipRecord.farm_id == bindparam("farm_id"))
-    .order_by(MembershipRecord.joined_at),
+    "members": SELECT_FARM_MEMBERS,
     "recent_entries": SELECT_ENTRIES.where(LedgerEntryRecord.farm_id == bindparam("farm_id"))
     .order_by(LedgerEntryRecord.sequence_number.desc())
     .limit(RECENT_ENTRY_COUNT),
 }
 
 
+@contextmanager
+def begin_consistent_read() -> Iterator[None]:
+    """Run the block's statements against one state of the database."""
+    db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    yield
+    # The default ROLLBACK would make psycopg discard the connection's prepared statements.
+    db.session.commit()
+
+
 def load_snapshot(farm: FarmSummary) -> Snapshot:
-    """Read the snapshot in the REPEATABLE READ transaction that read `farm`."""
+    """Read the snapshot in the `begin_consistent_read` block that read `farm`."""
     lists = {name: fetch_dicts(query, farm_id=farm.id) for name, query in QUERIES_BY_FIELD.items()}
     return Snapshot.model_validate(
         {"revision": farm.revision, "farm": farm, "permissions": farm.permissions, **lists}

@@ -5,7 +5,7 @@ from uuid import UUID, uuid5
 
 from flask import Response, request
 from pydantic import BaseModel
-from sqlalchemy import bindparam, insert, update
+from sqlalchemy import bindparam, insert
 
 from binstead.auth.models import SessionTokenRecord
 from binstead.database import db
@@ -18,7 +18,8 @@ from binstead.farms.access import (
     fetch_caller_row,
     identify_actor,
 )
-from binstead.farms.models import FarmRecord, IdempotencyKeyRecord
+from binstead.farms.locks import lock_farm
+from binstead.farms.models import IdempotencyKeyRecord
 from binstead.farms.permissions import EDITOR, AccessPolicy
 from binstead.responses import make_empty_response
 from binstead.statements import execute_statement
@@ -26,12 +27,6 @@ from binstead.statements import execute_statement
 IDEMPOTENCY_KEY_HEADER = "Idempotency-Key"
 REVISION_HEADER = "Farm-Revision"
 
-# The row lock of this UPDATE serializes the writers of a farm.
-INCREMENT_REVISION = (
-    update(FarmRecord)
-    .where(FarmRecord.id == bindparam("farm_id"))
-    .values(revision=FarmRecord.revision + 1)
-)
 
 SELECT_CALLER_FARM_AND_RESPONSE = SELECT_CALLER_FARM.add_columns(
     IdempotencyKeyRecord.response_status,
@@ -61,10 +56,10 @@ def run_farm_write(
     """
     actor = identify_actor(resource_type, resource_id)
     key = _read_idempotency_key()
-    execute_statement(INCREMENT_REVISION, farm_id=actor.farm_id)
+    lock_farm(actor.farm_id)
 
     row = fetch_caller_row(SELECT_CALLER_FARM_AND_RESPONSE, farm_id=actor.farm_id, key=key)
-    # A retry precedes every check, so a saved load is never reported as rejected.
+    # Checked before the role and the rules, which could now reject a write that was accepted.
     if row["response_status"] is not None:
         db.session.rollback()
         return _make_response(

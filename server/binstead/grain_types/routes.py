@@ -4,7 +4,6 @@ from binstead.blueprints import create_blueprint
 from binstead.farms.access import authorize_farm_read
 from binstead.farms.models import FarmRecord
 from binstead.farms.writes import run_farm_write
-from binstead.fields import IdPath
 from binstead.grain_types import service
 from binstead.grain_types.schemas import (
     GrainType,
@@ -14,6 +13,7 @@ from binstead.grain_types.schemas import (
     GrainTypeUpdate,
 )
 from binstead.responses import make_json_response
+from binstead.schemas import IdPath
 
 blueprint = create_blueprint("grain_types")
 

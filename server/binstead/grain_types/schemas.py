@@ -2,8 +2,8 @@ from uuid import UUID
 
 from pydantic import MISSING, RootModel
 
-from binstead.fields import IdPath, MoisturePct, TestWeight
-from binstead.schemas import JsonDecimal, Name, RequestModel, ResponseModel
+from binstead.fields import MoisturePct, Name, TestWeight
+from binstead.schemas import IdPath, JsonDecimal, RequestModel, ResponseModel
 
 
 class GrainTypePath(IdPath):

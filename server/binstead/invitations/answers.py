@@ -7,12 +7,11 @@ from binstead.auth.models import UserRecord
 from binstead.database import db
 from binstead.error_reasons import ErrorReason
 from binstead.errors import ApiError
-from binstead.farms.writes import INCREMENT_REVISION
+from binstead.farms.locks import lock_farm
 from binstead.invitations.models import InvitationStatus
 from binstead.invitations.queries import get_invitation, lock_invitation
 from binstead.invitations.schemas import Invitation
 from binstead.members.models import MembershipRecord
-from binstead.statements import execute_statement
 
 REASON_BY_STATUS: dict[InvitationStatus, ErrorReason] = {
     "accepted": "invitationAnswered",
@@ -39,7 +38,7 @@ def get_usable_invitation(user: UserRecord, invitation_id: UUID) -> Invitation:
 def accept_invitation(user: UserRecord, invitation_id: UUID) -> Invitation:
     farm_id = _get_received_invitation(user, invitation_id).farm_id
     lock_user(user.id)
-    execute_statement(INCREMENT_REVISION, farm_id=farm_id)
+    lock_farm(farm_id)
     record = lock_invitation(invitation_id)
     invitation = get_usable_invitation(user, invitation_id)
     if invitation.status == "accepted":

@@ -5,7 +5,7 @@ from uuid import UUID
 from flask import Response, render_template
 
 from binstead.blueprints import create_blueprint
-from binstead.farms.access import NotFoundError
+from binstead.errors import NotFoundError
 from binstead.invitations.messages import describe_invitation
 from binstead.invitations.queries import get_invitation
 from binstead.invitations.schemas import Invitation

@@ -4,7 +4,7 @@ from binstead.dependencies import get_settings
 from binstead.invitations.models import LIFETIME
 from binstead.invitations.schemas import Invitation
 from binstead.mail.mailer import MailMessage
-from binstead.members.schemas import CollaboratorRole
+from binstead.members.models import CollaboratorRole
 
 ROLE_DESCRIPTIONS: dict[CollaboratorRole, str] = {
     "editor": "As an editor, you can change the yard layout, update bins and log loads.",

@@ -5,7 +5,7 @@ from sqlalchemy import Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from binstead.farms.models import FarmResourceRecord
-from binstead.members.schemas import CollaboratorRole
+from binstead.members.models import CollaboratorRole
 
 InvitationStatus = Literal["pending", "accepted", "declined", "revoked", "expired"]
 

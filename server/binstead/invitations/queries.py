@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, bindparam, case, select
 
 from binstead.auth.models import UserRecord
 from binstead.database import db
-from binstead.farms.access import NotFoundError
+from binstead.errors import NotFoundError
 from binstead.farms.models import FarmRecord
 from binstead.invitations.models import InvitationRecord
 from binstead.invitations.schemas import Invitation, InvitationList

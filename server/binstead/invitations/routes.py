@@ -4,11 +4,11 @@ from binstead.auth.tokens import authenticate_user
 from binstead.blueprints import create_blueprint
 from binstead.farms.access import authorize_farm_read, identify_actor
 from binstead.farms.permissions import OWNER, OWNER_EVEN_IF_READ_ONLY
-from binstead.fields import IdPath
 from binstead.invitations import answers, queries, service
 from binstead.invitations.models import InvitationRecord
 from binstead.invitations.schemas import Invitation, InvitationCreate, InvitationList
 from binstead.responses import make_empty_response, make_json_response
+from binstead.schemas import IdPath
 
 blueprint = create_blueprint("invitations")
 

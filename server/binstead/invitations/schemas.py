@@ -3,9 +3,10 @@ from uuid import UUID
 
 from pydantic import RootModel
 
+from binstead.fields import Email
 from binstead.invitations.models import InvitationStatus
-from binstead.members.schemas import CollaboratorRole
-from binstead.schemas import Email, RequestModel, ResponseModel
+from binstead.members.models import CollaboratorRole
+from binstead.schemas import RequestModel, ResponseModel
 
 
 class InvitationCreate(RequestModel):

@@ -6,7 +6,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from binstead.bins.models import BinRecord
-from binstead.errors import ApiError
+from binstead.errors import ApiError, InvalidFieldError
 from binstead.farms.access import Actor
 from binstead.ledger.models import LedgerEntryRecord
 from binstead.ledger.queries import fetch_entry
@@ -60,8 +60,7 @@ def _resolve_set_stock(
     actor: Actor, bin_id: UUID, request: SetStockCreate
 ) -> tuple[BinRecord, Stock]:
     if request.current_bu > 0 and request.grain_type is None:
-        message = "grainType is required when currentBu is above 0"
-        raise ApiError("invalidField", message, field="grainType")
+        raise InvalidFieldError("grain_type", "is required when currentBu is above 0")
     bin_record, grain_type = resolve_entry_target(actor, bin_id, request.id, request.grain_type)
     current_bu = bin_record.current_bu
     if request.expected_current_bu != current_bu:

@@ -30,7 +30,7 @@ class LedgerEntryRecord(FarmResourceRecord):
     bin_id: Mapped[UUID] = mapped_column(ForeignKey("bins.id", ondelete="CASCADE"))
     # The position in the bin's ledger, from 1. A correction shares its original's.
     ledger_index: Mapped[int] = mapped_column(init=False)
-    # The order in which the server accepted the entries.
+    # Increases with each accepted entry, across all bins.
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity(), init=False)
     kind: Mapped[EntryKind] = mapped_column(Text)
     occurred_at: Mapped[datetime]

@@ -4,11 +4,11 @@ from binstead.bins.models import BinRecord
 from binstead.blueprints import create_blueprint
 from binstead.farms.access import authorize_farm_read, identify_actor
 from binstead.farms.writes import run_farm_write
-from binstead.fields import IdPath
 from binstead.ledger import adjustments
 from binstead.ledger.queries import fetch_history_page
 from binstead.ledger.schemas import Adjustment, AdjustmentCreate, HistoryPage, PageQuery
 from binstead.responses import make_json_response
+from binstead.schemas import IdPath
 
 blueprint = create_blueprint("ledger")
 

@@ -4,10 +4,10 @@ from uuid import UUID
 
 from pydantic import Field, RootModel
 
-from binstead.fields import MoisturePct, OccurredAt, Quantity
+from binstead.fields import MoisturePct, Name, OccurredAt, Quantity
 from binstead.ledger.models import EntryStatus
 from binstead.ledger.stock import AdjustmentKind, LoadKind
-from binstead.schemas import JsonDecimal, Name, RequestModel, ResponseModel
+from binstead.schemas import JsonDecimal, RequestModel, ResponseModel
 
 Direction = Literal["in", "out"]
 

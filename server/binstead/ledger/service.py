@@ -7,8 +7,8 @@ from sqlalchemy import bindparam, exists, select
 from binstead.bins.models import BinRecord
 from binstead.bins.service import mark_bin_updated
 from binstead.database import db
-from binstead.errors import ApiError
-from binstead.farms.access import Actor, NotFoundError
+from binstead.errors import ApiError, NotFoundError
+from binstead.farms.access import Actor
 from binstead.farms.resources import DuplicateIdError, check_resource
 from binstead.grain_types.models import GrainTypeRecord
 from binstead.grain_types.service import normalize_grain_name

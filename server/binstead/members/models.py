@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from binstead.database import Base
 
 Role = Literal["owner", "editor", "viewer"]
+CollaboratorRole = Literal["editor", "viewer"]
 
 
 class MembershipRecord(Base):

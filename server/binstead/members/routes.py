@@ -3,10 +3,9 @@ from flask import Response
 from binstead.blueprints import create_blueprint
 from binstead.farms.models import FarmRecord
 from binstead.farms.permissions import ANY_MEMBER, OWNER
-from binstead.farms.schemas import Member
 from binstead.farms.writes import run_farm_write
 from binstead.members import service
-from binstead.members.schemas import MemberPath, MemberUpdate
+from binstead.members.schemas import Member, MemberPath, MemberUpdate
 
 blueprint = create_blueprint("members")
 

@@ -1,10 +1,8 @@
-from typing import Literal
+from datetime import datetime
 from uuid import UUID
 
-from binstead.fields import IdPath
-from binstead.schemas import RequestModel
-
-CollaboratorRole = Literal["editor", "viewer"]
+from binstead.members.models import CollaboratorRole, Role
+from binstead.schemas import IdPath, RequestModel, ResponseModel
 
 
 class MemberPath(IdPath):
@@ -13,3 +11,11 @@ class MemberPath(IdPath):
 
 class MemberUpdate(RequestModel):
     role: CollaboratorRole
+
+
+class Member(ResponseModel):
+    user_id: UUID
+    display_name: str | None
+    email: str
+    role: Role
+    joined_at: datetime

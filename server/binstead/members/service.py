@@ -1,27 +1,29 @@
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
+
 from binstead.accounts.stored_responses import delete_member_responses
 from binstead.auth.models import UserRecord
 from binstead.database import db
-from binstead.errors import ApiError
-from binstead.farms.access import Actor, NotFoundError
+from binstead.errors import ApiError, NotFoundError
+from binstead.farms.access import Actor
 from binstead.farms.models import FarmRecord
-from binstead.farms.schemas import Member
 from binstead.members.models import MembershipRecord
-from binstead.members.schemas import MemberUpdate
+from binstead.members.schemas import Member, MemberUpdate
+from binstead.statements import execute_statement
+
+SELECT_FARM_MEMBERS = (
+    select(MembershipRecord, UserRecord.display_name, UserRecord.email)
+    .join_from(MembershipRecord, UserRecord)
+    .where(MembershipRecord.farm_id == bindparam("farm_id"))
+    .order_by(MembershipRecord.joined_at)
+)
 
 
 def update_member(actor: Actor, user_id: UUID, request: MemberUpdate) -> Member:
-    membership = _get_collaborator(actor.farm_id, user_id)
-    membership.role = request.role
-    user = db.session.get_one(UserRecord, user_id)
-    return Member(
-        user_id=user_id,
-        display_name=user.display_name,
-        email=user.email,
-        role=membership.role,
-        joined_at=membership.joined_at,
-    )
+    _get_collaborator(actor.farm_id, user_id).role = request.role
+    query = SELECT_FARM_MEMBERS.where(MembershipRecord.user_id == user_id)
+    return Member.model_validate(execute_statement(query, farm_id=actor.farm_id).one())
 
 
 def remove_member(actor: Actor, user_id: UUID) -> None:

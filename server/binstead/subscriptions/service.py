@@ -60,7 +60,7 @@ def refresh_due_subscriptions() -> RefreshSummary:
         try:
             purchase = get_receipt_verifier().fetch_purchase(key)
         except StoreError as error:
-            # A rejection is no refund: a wrong package name also causes one.
+            # InvalidReceiptError does not prove a refund: a wrong package name also raises it.
             logger.error("check of subscription %s failed: %s", subscription.id, error)
             record_failure(key, checked_at)
             summary.failed_count += 1

@@ -3,9 +3,7 @@
 from collections.abc import Mapping
 from decimal import Decimal
 
-from pydantic.alias_generators import to_camel
-
-from binstead.errors import ApiError
+from binstead.errors import InvalidFieldError
 from binstead.units import KILOGRAMS_PER_POUND, round_half_up
 
 AMOUNT_FORMS = (
@@ -26,13 +24,13 @@ def calculate_bushels(values: Mapping[str, Decimal | None], test_weight: Decimal
     if "bushels" in form:
         return amount["bushels"]
     if test_weight is None:
-        raise _build_field_error("test_weight_lb_per_bu", "is required with a scale weight")
+        raise InvalidFieldError("test_weight_lb_per_bu", "is required with a scale weight")
 
     units_per_pound = KILOGRAMS_PER_POUND if form[0].endswith("_kg") else 1
     net_weight = _calculate_net_weight(amount, form)
     bushels = round_half_up(net_weight / (test_weight * units_per_pound), 1)
     if bushels == 0:
-        raise _build_field_error("bushels", f"rounds to 0 for a net weight of {net_weight}")
+        raise InvalidFieldError("bushels", f"rounds to 0 for a net weight of {net_weight}")
     return bushels
 
 
@@ -41,9 +39,9 @@ def calculate_dried_bushels(
 ) -> Decimal:
     """Return the bushels left after drying, which conserves the dry matter."""
     if moisture_pct is None:
-        raise _build_field_error("target_moisture_pct", "requires a known source moisture")
+        raise InvalidFieldError("target_moisture_pct", "requires a known source moisture")
     if target_moisture_pct > moisture_pct:
-        raise _build_field_error("target_moisture_pct", f"exceeds the source's {moisture_pct}")
+        raise InvalidFieldError("target_moisture_pct", f"exceeds the source's {moisture_pct}")
     return round_half_up(bushels * (100 - moisture_pct) / (100 - target_moisture_pct), 1)
 
 
@@ -51,10 +49,10 @@ def _get_amount_form(amount: Mapping[str, Decimal]) -> tuple[str, ...]:
     forms = [form for form in AMOUNT_FORMS if amount.keys() & form]
     if len(forms) != 1:
         problem = f"or one scale weight is required, got {len(forms)} amounts"
-        raise _build_field_error("bushels", problem)
+        raise InvalidFieldError("bushels", problem)
     for name in forms[0]:
         if name not in amount:
-            raise _build_field_error(name, "is required: gross and tare are given together")
+            raise InvalidFieldError(name, "is required: gross and tare are given together")
     return forms[0]
 
 
@@ -63,10 +61,5 @@ def _calculate_net_weight(amount: Mapping[str, Decimal], form: tuple[str, ...]) 
         return amount[form[0]]
     gross_name, tare_name = form
     if amount[tare_name] >= amount[gross_name]:
-        raise _build_field_error(tare_name, f"must be less than the gross {amount[gross_name]}")
+        raise InvalidFieldError(tare_name, f"must be less than the gross {amount[gross_name]}")
     return amount[gross_name] - amount[tare_name]
-
-
-def _build_field_error(name: str, problem: str) -> ApiError:
-    field = to_camel(name)
-    return ApiError("invalidField", f"{field} {problem}", field=field)

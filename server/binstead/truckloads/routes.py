@@ -5,10 +5,10 @@ from binstead.blueprints import create_blueprint
 from binstead.farms.access import authorize_farm_read, identify_actor
 from binstead.farms.permissions import PAID_EDITOR, PAID_MEMBER
 from binstead.farms.writes import run_farm_write
-from binstead.fields import IdPath
 from binstead.ledger.models import LedgerEntryRecord
 from binstead.ledger.schemas import Truckload
 from binstead.responses import make_json_response
+from binstead.schemas import IdPath
 from binstead.truckloads import service, transfers
 from binstead.truckloads.log import fetch_log_page
 from binstead.truckloads.schemas import (

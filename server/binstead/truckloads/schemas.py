@@ -5,6 +5,8 @@ from pydantic import MISSING, Field
 
 from binstead.fields import (
     MoisturePct,
+    Name,
+    Note,
     OccurredAt,
     PositiveQuantity,
     Quantity,
@@ -13,7 +15,7 @@ from binstead.fields import (
     Timestamp,
 )
 from binstead.ledger.schemas import Direction, PageQuery, Truckload
-from binstead.schemas import Name, Note, RequestModel, ResponseModel
+from binstead.schemas import RequestModel, ResponseModel
 
 
 class TicketFields(RequestModel):

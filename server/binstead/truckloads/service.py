@@ -5,8 +5,8 @@ from sqlalchemy import select
 
 from binstead.bins.models import BinRecord
 from binstead.database import db
-from binstead.errors import ApiError
-from binstead.farms.access import Actor, NotFoundError
+from binstead.errors import ApiError, NotFoundError
+from binstead.farms.access import Actor
 from binstead.farms.resources import assign_fields, check_id_unused, get_resource
 from binstead.ledger.adjustments import resolve_adjustment_inclusion
 from binstead.ledger.models import LedgerEntryRecord

@@ -5,7 +5,7 @@ from decimal import Decimal
 from uuid import UUID, uuid4
 
 from binstead.bins.models import BinRecord
-from binstead.errors import ApiError
+from binstead.errors import InvalidFieldError
 from binstead.farms.access import Actor
 from binstead.ledger.adjustments import resolve_adjustment_inclusion
 from binstead.ledger.models import LedgerEntryRecord
@@ -19,8 +19,7 @@ from binstead.truckloads.schemas import Transfer, TransferCreate
 
 def create_transfer(actor: Actor, source_bin_id: UUID, request: TransferCreate) -> Transfer:
     if request.destination_bin_id == source_bin_id:
-        message = "destinationBinId must differ from the source bin"
-        raise ApiError("invalidField", message, field="destinationBinId")
+        raise InvalidFieldError("destination_bin_id", "must differ from the source bin")
     load_out = _append_load_out(actor, source_bin_id, request)
     load_in = _append_load_in(actor, load_out, request)
     return Transfer(

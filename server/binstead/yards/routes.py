@@ -3,7 +3,7 @@ from flask import Response
 from binstead.blueprints import create_blueprint
 from binstead.farms.models import FarmRecord
 from binstead.farms.writes import run_farm_write
-from binstead.fields import IdPath
+from binstead.schemas import IdPath
 from binstead.yards import service
 from binstead.yards.models import LayoutElementRecord, YardRecord
 from binstead.yards.schemas import LayoutElement, LayoutElementPut, Yard, YardCreate, YardUpdate

@@ -3,8 +3,8 @@ from uuid import UUID
 
 from pydantic import MISSING, Field
 
-from binstead.fields import ShortText
-from binstead.schemas import Name, RequestModel, ResponseModel
+from binstead.fields import Name, ShortText
+from binstead.schemas import RequestModel, ResponseModel
 from binstead.yards.models import ElementKind
 
 MAX_CANVAS_METRES = 1000

@@ -4,7 +4,7 @@ from sqlalchemy import func, select, update
 
 from binstead.bins.models import BinRecord
 from binstead.database import db
-from binstead.errors import ApiError
+from binstead.errors import ApiError, InvalidFieldError
 from binstead.farms.access import Actor
 from binstead.farms.resources import (
     assign_fields,
@@ -63,7 +63,7 @@ def put_layout_element(actor: Actor, element_id: UUID, request: LayoutElementPut
 
     check_resource(element, actor.farm_id)
     if element.yard_id != yard.id:
-        raise ApiError("invalidField", "yardId of an element cannot change", field="yardId")
+        raise InvalidFieldError("yard_id", "of an element cannot change")
     assign_fields(element, request.model_dump(include=POSITION_FIELDS if element.bin_id else None))
     return LayoutElement.model_validate(element)
 

@@ -27,7 +27,7 @@ from binstead.subscriptions.verifier import (
     VerifiedPurchase,
 )
 
-# App Review sends sandbox purchases to the production server. Never add XCODE or LOCAL_TESTING:
+# SANDBOX is needed in production, for Apple's reviewers. Never add XCODE or LOCAL_TESTING:
 # the library skips signature verification for them.
 ENVIRONMENTS: dict[StoreEnvironment, Environment] = {
     "production": Environment.PRODUCTION,
@@ -70,7 +70,7 @@ class AppStoreVerifier:
         self._validate_transaction(transaction)
         if transaction.originalTransactionId is None:
             raise InvalidReceiptError("transaction has no originalTransactionId")
-        # A transaction signed before a refund still verifies, so the state comes from the API.
+        # A refund does not invalidate the signature, so the state comes from the API.
         return self.fetch_purchase(
             PurchaseKey("ios", environment, transaction.originalTransactionId)
         )
