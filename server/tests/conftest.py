@@ -1,6 +1,7 @@
 """Fixtures for all server tests. Each process has one application and one migrated database."""
 
 import os
+from contextlib import ExitStack
 
 import pytest
 from sqlalchemy import make_url
@@ -81,6 +82,19 @@ def app(shared_app, engine, settings, mailer, receipt_verifier):
         settings=settings, mailer=mailer, receipt_verifier=receipt_verifier
     )
     return shared_app
+
+
+@pytest.fixture
+def register_app(app):
+    """Return a test's own application, and close its database connections after the test."""
+
+    def register_app(other_app):
+        with other_app.app_context():
+            stack.callback(db.engine.dispose)
+        return other_app
+
+    with ExitStack() as stack:
+        yield register_app
 
 
 @pytest.fixture

@@ -22,6 +22,11 @@ def get_error(response):
     return response.status_code, response.json.get("reason")
 
 
+def get_invalid_field(response):
+    assert get_error(response) == (422, "invalidField"), response.text
+    return response.json["field"]
+
+
 def get_accepted_json(response):
     assert response.status_code < 300, response.text
     return response.json
@@ -46,6 +51,7 @@ class FarmClient:
         self.client = client
         self.id = farm_id
         self.url = f"/farms/{farm_id}"
+        self.member_url = f"{self.url}/members/{client.user['id']}"
 
     def post_entity(self, url, key=None, **fields):
         headers = {"Idempotency-Key": key or generate_id()}
@@ -115,6 +121,10 @@ class FarmClient:
 
     def get_snapshot(self):
         return self.get_json(f"{self.url}/snapshot")
+
+    def poll_snapshot(self, etag="", encoding="identity"):
+        headers = {"If-None-Match": etag, "Accept-Encoding": encoding}
+        return self.client.get(f"{self.url}/snapshot", headers=headers)
 
     def get_bin(self, bin_id):
         return next(item for item in self.get_snapshot()["bins"] if item["id"] == bin_id)

@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import NullPool, create_engine, text
 
 from binstead.app import create_app
+from tests.farm_client import get_error
 
 TERMINATE_OTHER_CONNECTIONS = text(
     "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
@@ -18,7 +19,7 @@ def client_without_database(settings, mailer, receipt_verifier, tmp_path):
 def test_unreachable_database_is_reported(client_without_database):
     response = client_without_database.post("/auth/request", json={"email": "ann@example.com"})
 
-    assert (response.status_code, response.json["reason"]) == (503, "databaseUnavailable")
+    assert get_error(response) == (503, "databaseUnavailable")
 
 
 def test_health_needs_no_database(client_without_database):

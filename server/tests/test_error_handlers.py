@@ -1,6 +1,7 @@
 import pytest
 
 from binstead.app import MAX_REQUEST_BYTES
+from tests.farm_client import get_error, get_invalid_field
 
 
 @pytest.mark.parametrize(
@@ -11,25 +12,25 @@ from binstead.app import MAX_REQUEST_BYTES
 def test_body_that_is_not_a_json_object_is_malformed(client, body):
     response = client.post("/auth/request", data=body, content_type="application/json")
 
-    assert (response.status_code, response.json["reason"]) == (400, "malformedRequest")
+    assert get_error(response) == (400, "malformedRequest")
 
 
 def test_oversized_body_is_refused(client):
     response = client.post("/auth/request", json={"email": "a" * MAX_REQUEST_BYTES})
 
-    assert (response.status_code, response.json["reason"]) == (413, "requestTooLarge")
+    assert get_error(response) == (413, "requestTooLarge")
 
 
 def test_unknown_path_is_not_found(client):
     response = client.get("/silos")
 
-    assert (response.status_code, response.json["reason"]) == (404, "notFound")
+    assert get_error(response) == (404, "notFound")
 
 
 def test_wrong_method_lists_the_allowed_ones(client):
     response = client.delete("/health")
 
-    assert (response.status_code, response.json["reason"]) == (405, "methodNotAllowed")
+    assert get_error(response) == (405, "methodNotAllowed")
     assert "GET" in response.allow
 
 
@@ -41,15 +42,14 @@ def test_wrong_method_lists_the_allowed_ones(client):
 def test_invalid_text_names_its_field(sign_in, display_name):
     response = sign_in().patch("/me", json={"displayName": display_name})
 
-    assert (response.status_code, response.json["reason"]) == (422, "invalidField")
-    assert response.json["field"] == "displayName"
+    assert get_invalid_field(response) == "displayName"
 
 
 @pytest.mark.parametrize("key", ["emial", "\ud83c"], ids=["misspelled", "lone-surrogate"])
 def test_unknown_field_is_refused(client, key):
     response = client.post("/auth/request", json={"email": "ann@example.com", key: 1})
 
-    assert (response.status_code, response.json["reason"]) == (422, "invalidField")
+    assert get_error(response) == (422, "invalidField")
 
 
 def test_error_omits_the_details_that_do_not_apply(client):
@@ -64,5 +64,5 @@ def test_unhandled_exception_does_not_reach_the_client(app, client, mailer, monk
 
     response = client.post("/auth/request", json={"email": "ann@example.com"})
 
-    assert (response.status_code, response.json["reason"]) == (500, "internalError")
+    assert get_error(response) == (500, "internalError")
     assert "NoneType" not in response.text

@@ -16,14 +16,12 @@ def fail_in_sql():
 
 
 @pytest.fixture
-def client(app, settings, mailer, receipt_verifier, caplog):
+def client(register_app, settings, mailer, receipt_verifier, caplog):
     caplog.set_level(logging.INFO, logger="binstead")
     logged_app = create_app(settings, mailer, receipt_verifier)
     logged_app.add_url_rule("/fail", view_func=fail_in_sql)
     register_request_logging(logged_app)
-    yield logged_app.test_client()
-    with logged_app.app_context():
-        db.engine.dispose()
+    return register_app(logged_app).test_client()
 
 
 @pytest.fixture

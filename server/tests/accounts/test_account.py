@@ -17,11 +17,6 @@ def driver(farm, join_farm):
 
 
 @pytest.fixture
-def driver_url(driver):
-    return f"{driver.url}/members/{driver.client.user['id']}"
-
-
-@pytest.fixture
 def find_tables_with(session):
     """Return the names of the tables in which any of `values` occurs."""
 
@@ -53,11 +48,9 @@ def test_rename_increments_the_revision_of_a_current_farm(farm, driver):
 
 
 @pytest.mark.parametrize(("method", "body"), [("PATCH", {"displayName": "Ann"}), ("DELETE", None)])
-def test_change_increments_the_revision_of_a_former_farm(
-    farm, driver, driver_url, bin_id, method, body
-):
+def test_change_increments_the_revision_of_a_former_farm(farm, driver, bin_id, method, body):
     driver.create_load(bin_id)
-    driver.client.delete(driver_url)
+    driver.client.delete(driver.member_url)
     revision = farm.get_snapshot()["revision"]
 
     driver.client.open("/me", method=method, json=body)
@@ -77,7 +70,7 @@ def test_deletion_removes_owned_farms_for_every_member(farm, driver):
     farm.client.delete("/me")
 
     assert driver.get_json("/farms") == []
-    assert get_error(driver.client.get(f"{farm.url}/snapshot")) == (404, "notFound")
+    assert get_error(driver.poll_snapshot()) == (404, "notFound")
 
 
 def test_deletion_erases_the_rows_of_owned_farms(farm, driver, bin_id, find_tables_with):
@@ -100,11 +93,11 @@ def test_deletion_keeps_loads_on_other_farms_without_an_author(farm, driver, bin
     assert (load["loggedBy"], load["loggedByName"], farm.get_bushels(bin_id)) == (None, None, 1200)
 
 
-def test_deletion_leaves_no_personal_data(farm, driver, driver_url, bin_id, find_tables_with):
+def test_deletion_leaves_no_personal_data(farm, driver, bin_id, find_tables_with):
     user = driver.client.user
     farm.void_load(driver.create_load(bin_id))
     farm.client.patch(
-        driver_url, json={"role": "viewer"}, headers={"Idempotency-Key": generate_id()}
+        driver.member_url, json={"role": "viewer"}, headers={"Idempotency-Key": generate_id()}
     )
     create_invitation(create_farm(farm.client), email=user["email"])
     driver.client.post("/subscription/verify", json={"platform": "ios", "receipt": "dev:1"})
@@ -115,11 +108,11 @@ def test_deletion_leaves_no_personal_data(farm, driver, driver_url, bin_id, find
     assert find_tables_with(user["id"], user["email"], DRIVER_NAME) == set()
 
 
-def test_deletion_leaves_no_email_on_a_former_farm(farm, driver, driver_url, find_tables_with):
+def test_deletion_leaves_no_email_on_a_former_farm(farm, driver, find_tables_with):
     farm.client.patch(
-        driver_url, json={"role": "viewer"}, headers={"Idempotency-Key": generate_id()}
+        driver.member_url, json={"role": "viewer"}, headers={"Idempotency-Key": generate_id()}
     )
-    driver.client.delete(driver_url)
+    driver.client.delete(driver.member_url)
 
     driver.client.delete("/me")
 

@@ -4,6 +4,7 @@ import pytest
 from pydantic import SecretStr
 
 from tests.concurrency import run_concurrently
+from tests.farm_client import get_error, get_invalid_field
 
 
 def test_first_sign_in_creates_an_account_without_a_name(request_code, verify_code):
@@ -36,7 +37,7 @@ def test_email_case_and_outer_spaces_do_not_make_another_account(sign_in):
 def test_invalid_email_is_refused(request_code, email):
     response = request_code(email)
 
-    assert (response.status_code, response.json["field"]) == (422, "email")
+    assert get_invalid_field(response) == "email"
 
 
 def test_known_and_unknown_emails_get_the_same_response(sign_in, request_code):
@@ -52,7 +53,7 @@ def test_wrong_code_is_refused(request_code, submit_wrong_code):
 
     response = submit_wrong_code()
 
-    assert (response.status_code, response.json["reason"]) == (400, "codeExpired")
+    assert get_error(response) == (400, "codeExpired")
 
 
 def test_code_works_only_for_its_email(request_code, verify_code):
@@ -105,7 +106,7 @@ def test_mail_outage_is_reported(request_code, mailer):
 
     response = request_code()
 
-    assert (response.status_code, response.json["reason"]) == (503, "mailUnavailable")
+    assert get_error(response) == (503, "mailUnavailable")
 
 
 def test_retry_after_a_mail_outage_signs_in(request_code, verify_code, mailer):

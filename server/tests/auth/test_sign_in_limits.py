@@ -5,6 +5,7 @@ import pytest
 
 from binstead.auth.models import SignInCodeRecord
 from tests.concurrency import run_concurrently
+from tests.farm_client import get_error
 
 
 @pytest.fixture
@@ -46,7 +47,7 @@ def test_twenty_failures_block_the_right_code(fail_twenty_times, verify_code):
 
     response = verify_code()
 
-    assert (response.status_code, response.json["reason"]) == (429, "rateLimited")
+    assert get_error(response) == (429, "rateLimited")
 
 
 @pytest.mark.parametrize(("hours", "expected_status"), [(23, 429), (24, 204)])

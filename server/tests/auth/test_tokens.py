@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import select, update
 
 from binstead.auth.models import SessionTokenRecord
+from tests.farm_client import get_error
 
 
 @pytest.fixture
@@ -29,7 +30,7 @@ def test_token_identifies_its_user(sign_in):
 def test_invalid_authorization_is_refused(client, header):
     response = client.get("/me", headers={"Authorization": header})
 
-    assert (response.status_code, response.json["reason"]) == (401, "unauthenticated")
+    assert get_error(response) == (401, "unauthenticated")
 
 
 def test_token_is_not_stored_as_issued(sign_in, session):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.farm_client import get_error, pick_fields
+from tests.farm_client import get_error, get_invalid_field, pick_fields
 from tests.vectors import parametrize_vectors, pick_expected_fields
 
 
@@ -42,7 +42,7 @@ def test_new_shape_clears_the_dimensions_that_it_lacks(farm, bin_id):
 def test_new_shape_requires_its_own_dimensions(farm, bin_id):
     response = farm.patch_bin(bin_id, shape="roundHopper")
 
-    assert (response.status_code, response.json["field"]) == (422, "coneHeight")
+    assert get_invalid_field(response) == "coneHeight"
 
 
 def test_update_changes_only_the_given_fields(farm, bin_id):
@@ -82,10 +82,10 @@ def test_element_takes_only_one_bin(farm, yard_id, bin_id):
 def test_shed_cannot_take_a_bin(farm, yard_id):
     response = farm.post_bin(yard_id, farm.create_element(yard_id, kind="shed"))
 
-    assert (response.status_code, response.json["field"]) == (422, "layoutElementId")
+    assert get_invalid_field(response) == "layoutElementId"
 
 
 def test_element_must_be_in_the_bins_yard(farm, yard_id):
     response = farm.post_bin(farm.create_yard(), farm.create_element(yard_id))
 
-    assert (response.status_code, response.json["field"]) == (422, "layoutElementId")
+    assert get_invalid_field(response) == "layoutElementId"

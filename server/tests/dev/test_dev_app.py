@@ -2,16 +2,13 @@ from io import BytesIO, TextIOWrapper
 
 import pytest
 
-from binstead.database import db
 from dev.app import create_dev_app
 
 
 @pytest.fixture
-def dev_client(app, settings):
+def dev_client(register_app, settings):
     dev_app = create_dev_app(settings.database_url, "http://localhost:8000")
-    yield dev_app.test_client()
-    with dev_app.app_context():
-        db.engine.dispose()
+    return register_app(dev_app).test_client()
 
 
 def test_newest_message_in_the_mailbox_has_the_live_code(dev_client):

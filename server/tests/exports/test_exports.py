@@ -5,7 +5,7 @@ from io import StringIO
 import pytest
 
 from binstead.exports import csv_format
-from tests.farm_client import pick_fields
+from tests.farm_client import get_invalid_field, pick_fields
 
 BUSHEL_COLUMNS = ["In (bu)", "Out (bu)", "Moved in (bu)", "Moved out (bu)", "Voided (bu)"]
 
@@ -106,7 +106,7 @@ def test_rows_are_sent_in_chunks(farm, bin_id, monkeypatch):
 def test_unknown_time_zone_names_its_field(farm, time_zone):
     response = request_export(farm, timeZone=time_zone)
 
-    assert (response.status_code, response.json["field"]) == (422, "timeZone")
+    assert get_invalid_field(response) == "timeZone"
 
 
 def test_inventory_lists_the_stock_of_each_live_bin(farm, bin_id, other_bin_id):

@@ -6,20 +6,15 @@ from tests.concurrency import run_concurrently
 from tests.farm_client import create_farm
 
 
-def poll_snapshot(farm, etag=""):
-    headers = {"If-None-Match": etag, "Accept-Encoding": "gzip"}
-    return farm.client.get(f"{farm.url}/snapshot", headers=headers)
-
-
 @pytest.fixture
 def etag(farm):
-    response = poll_snapshot(farm)
+    response = farm.poll_snapshot(encoding="gzip")
     assert response.content_encoding == "gzip"
     return response.headers["ETag"]
 
 
 def test_unchanged_farm_is_not_modified(farm, etag):
-    response = poll_snapshot(farm, etag)
+    response = farm.poll_snapshot(etag, encoding="gzip")
 
     assert (response.status_code, response.data, response.headers["ETag"]) == (304, b"", etag)
 
@@ -27,23 +22,23 @@ def test_unchanged_farm_is_not_modified(farm, etag):
 def test_etag_matches_after_a_proxy_appends_its_encoding(farm, etag):
     rewritten_etag = etag.removesuffix('"') + '-gzip"'
 
-    assert poll_snapshot(farm, rewritten_etag).status_code == 304
+    assert farm.poll_snapshot(rewritten_etag).status_code == 304
 
 
 def test_write_changes_the_etag(farm, etag):
     farm.create_yard()
 
-    assert poll_snapshot(farm, etag).status_code == 200
+    assert farm.poll_snapshot(etag).status_code == 200
 
 
 def test_lapse_changes_the_etag(farm, etag, set_subscription):
     set_subscription(farm.client, is_active=False)
 
-    assert poll_snapshot(farm, etag).status_code == 200
+    assert farm.poll_snapshot(etag).status_code == 200
 
 
 def test_etag_depends_on_the_role(farm, etag, join_farm):
-    assert poll_snapshot(join_farm(farm, "viewer"), etag).status_code == 200
+    assert join_farm(farm, "viewer").poll_snapshot(etag).status_code == 200
 
 
 def test_members_are_listed_in_joining_order(farm, join_farm):
@@ -86,7 +81,7 @@ def test_snapshot_omits_a_write_that_commits_after_its_revision_is_read(farm, mo
 
 def test_unchanged_poll_takes_one_statement(farm, etag, record_statements):
     with record_statements() as statements:
-        poll_snapshot(farm, etag)
+        farm.poll_snapshot(etag)
 
     assert len(statements) == 1
 

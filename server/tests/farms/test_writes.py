@@ -1,10 +1,8 @@
 from functools import partial
 
 import pytest
-from sqlalchemy import delete
 
 from binstead.farms.resources import LIMITS
-from binstead.members.models import MembershipRecord
 from tests.concurrency import run_concurrently
 from tests.farm_client import generate_id, get_error, pick_fields
 
@@ -48,11 +46,11 @@ def test_retried_deletion_succeeds_again(farm):
     assert farm.client.delete(farm.url, headers=headers).status_code == 204
 
 
-def test_retry_succeeds_after_the_member_is_removed(farm, bin_id, join_farm, session):
-    post_load = partial(join_farm(farm, "editor").post_load, bin_id, key=generate_id())
+def test_retry_succeeds_after_the_member_is_removed(farm, bin_id, join_farm):
+    editor = join_farm(farm, "editor")
+    post_load = partial(editor.post_load, bin_id, key=generate_id())
     post_load()
-    session.execute(delete(MembershipRecord).filter_by(role="editor"))
-    session.commit()
+    farm.client.delete(editor.member_url)
 
     assert post_load().status_code == 201
 

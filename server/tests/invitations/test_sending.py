@@ -2,7 +2,7 @@ import pytest
 
 from binstead.auth.rate_limits import RateLimit
 from tests.concurrency import run_concurrently
-from tests.farm_client import create_farm, get_error, pick_fields
+from tests.farm_client import create_farm, get_error, get_invalid_field, pick_fields
 from tests.invitation_calls import create_invitation, post_invitation
 
 
@@ -73,7 +73,7 @@ def test_member_cannot_be_invited(farm, close_invitation):
 def test_invitation_cannot_grant_ownership(farm):
     response = post_invitation(farm, role="owner")
 
-    assert (response.status_code, response.json["field"]) == (422, "role")
+    assert get_invalid_field(response) == "role"
 
 
 def test_concurrent_requests_create_one_invitation(farm):

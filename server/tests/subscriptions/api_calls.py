@@ -13,7 +13,3 @@ def is_subscribed(client):
 
 def get_expiry(client):
     return datetime.fromisoformat(client.get("/me").json["subscriptionExpiresAt"])
-
-
-def get_error(response):
-    return response.status_code, response.json["reason"]

@@ -1,11 +1,10 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from functools import partial
 from uuid import UUID
 
-from sqlalchemy import delete
-
-from binstead.auth.models import UserRecord
-from tests.subscriptions.api_calls import get_error, get_expiry, is_subscribed, send_receipt
+from tests.concurrency import run_concurrently
+from tests.farm_client import get_error
+from tests.subscriptions.api_calls import get_expiry, is_subscribed, send_receipt
 from tests.subscriptions.fake_verifier import NOW, build_key
 
 
@@ -37,20 +36,16 @@ def test_purchase_that_names_another_account_cannot_be_claimed(buyer, other_user
 def test_concurrent_claims_unlock_one_account(sign_in):
     clients = [sign_in(f"user{index}@example.com") for index in range(4)]
 
-    with ThreadPoolExecutor(len(clients)) as executor:
-        responses = list(executor.map(send_receipt, clients))
+    responses = run_concurrently([partial(send_receipt, client) for client in clients])
 
     assert sorted(response.status_code for response in responses) == [200, 409, 409, 409]
     assert sum(is_subscribed(client) for client in clients) == 1
 
 
-def test_purchase_of_a_deleted_account_can_be_restored(
-    buyer, other_user, receipt_verifier, session
-):
+def test_purchase_of_a_deleted_account_can_be_restored(buyer, other_user, receipt_verifier):
     receipt_verifier.set_purchase(billing_account_id=get_billing_account_id(buyer))
     send_receipt(buyer)
-    session.execute(delete(UserRecord).filter_by(email=buyer.user["email"]))
-    session.commit()
+    buyer.delete("/me")
 
     response = send_receipt(other_user)
 

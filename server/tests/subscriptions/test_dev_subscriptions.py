@@ -4,7 +4,8 @@ import pytest
 
 from dev.receipt_verifier import DevReceiptVerifier
 from dev.subscription_routes import SubscriptionExpire, expire_subscription
-from tests.subscriptions.api_calls import get_error, get_expiry, is_subscribed, send_receipt
+from tests.farm_client import get_error
+from tests.subscriptions.api_calls import get_expiry, is_subscribed, send_receipt
 from tests.subscriptions.fake_verifier import NOW
 
 

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.farm_client import get_invalid_field
+
 
 def list_ids(page):
     return [load["id"] for load in page["items"]]
@@ -61,7 +63,7 @@ def test_loads_of_a_deleted_bin_stay_in_the_log(farm, bin_id):
 def test_invalid_query_names_its_field(farm, field, value):
     response = farm.client.get(f"{farm.url}/truckloads", query_string={field: value})
 
-    assert (response.status_code, response.json["field"]) == (422, field)
+    assert get_invalid_field(response) == field
 
 
 @pytest.mark.parametrize(

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.farm_client import create_farm, generate_id, get_error, pick_fields
+from tests.farm_client import create_farm, generate_id, get_error, get_invalid_field, pick_fields
 from tests.vectors import parametrize_vectors, pick_expected_fields
 
 BEFORE_ADJUSTMENT = {"occurredAt": "2020-01-01T00:00:00Z", "isIncludedInAdjustment": True}
@@ -83,7 +83,7 @@ def test_empty_source_reports_the_shortfall(farm, bin_id, other_bin_id):
 
 
 def test_destination_must_differ_from_the_source(farm, source_id):
-    assert farm.post_transfer(source_id, source_id).json["field"] == "destinationBinId"
+    assert get_invalid_field(farm.post_transfer(source_id, source_id)) == "destinationBinId"
 
 
 def test_destination_must_be_on_the_same_farm(farm, source_id):

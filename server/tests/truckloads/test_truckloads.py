@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.farm_client import get_error, pick_fields
+from tests.farm_client import get_error, get_invalid_field, pick_fields
 from tests.vectors import parametrize_vectors, pick_expected_fields
 
 
@@ -65,7 +65,7 @@ def test_value_is_normalized(farm, bin_id, field, value, expected):
 def test_invalid_load_names_its_field(farm, bin_id, fields, expected_field):
     response = farm.post_load(bin_id, **fields)
 
-    assert (response.status_code, response.json["field"]) == (422, expected_field)
+    assert get_invalid_field(response) == expected_field
 
 
 def test_loads_that_floats_sum_inexactly_empty_the_bin(farm, bin_id):

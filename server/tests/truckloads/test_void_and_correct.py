@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.farm_client import get_error, pick_fields
+from tests.farm_client import get_error, get_invalid_field, pick_fields
 
 TICKET = {
     "grossLb": 90_000,
@@ -30,7 +30,7 @@ def test_voided_load_stays_in_the_log_with_its_reason(farm, load_id):
 
 
 def test_void_requires_a_reason(farm, load_id):
-    assert farm.void_load(load_id, reason=" ").json["field"] == "voidReason"
+    assert get_invalid_field(farm.void_load(load_id, reason=" ")) == "voidReason"
 
 
 def test_second_void_with_a_new_key_is_rejected(farm, load_id):

@@ -1,6 +1,13 @@
 import pytest
 
-from tests.farm_client import ELEMENT_DEFAULTS, create_farm, generate_id, get_error, pick_fields
+from tests.farm_client import (
+    ELEMENT_DEFAULTS,
+    create_farm,
+    generate_id,
+    get_error,
+    get_invalid_field,
+    pick_fields,
+)
 
 
 @pytest.fixture
@@ -50,7 +57,7 @@ def test_move_of_a_bin_keeps_its_kind_and_footprint(farm, yard_id, bin_id):
 def test_element_cannot_change_yards(farm, element_id):
     response = farm.put_element(farm.create_yard(), element_id)
 
-    assert (response.status_code, response.json["field"]) == (422, "yardId")
+    assert get_invalid_field(response) == "yardId"
 
 
 def test_element_cannot_be_overwritten_through_another_farms_yard(element_id, sign_in):
@@ -68,7 +75,7 @@ def test_element_cannot_be_overwritten_through_another_farms_yard(element_id, si
 def test_invalid_element_names_its_field(farm, yard_id, field, value):
     response = farm.put_element(yard_id, **{field: value})
 
-    assert (response.status_code, response.json["field"]) == (422, field)
+    assert get_invalid_field(response) == field
 
 
 def test_deleting_an_element_deletes_its_bin(farm, bin_id):

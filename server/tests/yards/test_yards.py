@@ -1,6 +1,6 @@
 import pytest
 
-from tests.farm_client import get_error
+from tests.farm_client import get_error, get_invalid_field
 
 
 def test_yards_keep_their_creation_order(farm):
@@ -25,7 +25,7 @@ def test_update_changes_only_the_given_fields(farm, yard_id):
 def test_invalid_update_names_its_field(farm, yard_id, field, value):
     response = farm.client.patch(f"/yards/{yard_id}", json={field: value})
 
-    assert (response.status_code, response.json["field"]) == (422, field)
+    assert get_invalid_field(response) == field
 
 
 def test_deletion_removes_the_yards_elements_and_bins(farm, yard_id, bin_id):

@@ -5,7 +5,7 @@ import json
 from werkzeug import Response
 
 from tests.subscriptions.fake_verifier import PERIOD_END
-from tests.subscriptions.stores.signing import CertificateChain, to_timestamp_ms
+from tests.subscriptions.stores.signing import CertificateChain, get_timestamp_ms
 
 APP_ID = "com.example.binstead"
 PRODUCT_ID = "binstead.yearly"
@@ -36,7 +36,7 @@ class FakeAppStore:
             "productId": PRODUCT_ID,
             "environment": "Production",
             "inAppOwnershipType": "PURCHASED",
-            "expiresDate": to_timestamp_ms(PERIOD_END),
+            "expiresDate": get_timestamp_ms(PERIOD_END),
         }
         return self.chain.sign_payload(transaction | fields)
 

@@ -24,7 +24,7 @@ def generate_ec_key():
     return ec.generate_private_key(ec.SECP256R1())
 
 
-def to_timestamp_ms(moment):
+def get_timestamp_ms(moment):
     return int(moment.timestamp() * 1000)
 
 
@@ -80,6 +80,6 @@ class CertificateChain:
     def sign_payload(self, payload):
         certificates = [self.leaf, self.intermediate, self.root]
         x5c = [base64.b64encode(certificate.der).decode() for certificate in certificates]
-        claims = payload | {"signedDate": to_timestamp_ms(NOW)}
+        claims = payload | {"signedDate": get_timestamp_ms(NOW)}
         key = jwt.Key.load(encode_private_key(self.leaf.key), "ES256")
         return jwt.encode(claims, key, algorithm="ES256", headers={"x5c": x5c})

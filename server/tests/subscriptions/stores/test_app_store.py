@@ -17,7 +17,7 @@ from binstead.subscriptions.verifier import (
 )
 from tests.subscriptions.fake_verifier import NOW, PERIOD_END
 from tests.subscriptions.stores.fake_stores import ORIGINAL_TRANSACTION_ID
-from tests.subscriptions.stores.signing import CertificateChain, to_timestamp_ms
+from tests.subscriptions.stores.signing import CertificateChain, get_timestamp_ms
 
 KEY = PurchaseKey("ios", "production", ORIGINAL_TRANSACTION_ID)
 GRACE_PERIOD_END = PERIOD_END + timedelta(days=16)
@@ -60,7 +60,7 @@ def test_sandbox_transaction_is_checked_with_the_sandbox(receipt_verifier, app_s
 def test_status_decides_the_entitlement(
     receipt_verifier, app_store, status, expected_state, expected_end
 ):
-    renewal = {"gracePeriodExpiresDate": to_timestamp_ms(GRACE_PERIOD_END)}
+    renewal = {"gracePeriodExpiresDate": get_timestamp_ms(GRACE_PERIOD_END)}
     app_store.set_subscription(status=status, renewal=renewal)
 
     purchase = receipt_verifier.fetch_purchase(KEY)
@@ -69,7 +69,7 @@ def test_status_decides_the_entitlement(
 
 
 def test_refunded_transaction_has_no_entitlement(receipt_verifier, app_store):
-    app_store.set_subscription(revocationDate=to_timestamp_ms(NOW))
+    app_store.set_subscription(revocationDate=get_timestamp_ms(NOW))
 
     assert receipt_verifier.fetch_purchase(KEY).entitled_until is None
 

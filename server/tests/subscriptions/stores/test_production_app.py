@@ -1,24 +1,20 @@
 import pytest
 
-from binstead.database import db
 from binstead.production import ProductionSettings, create_production_app
-from tests.subscriptions.api_calls import get_error, send_receipt
+from tests.farm_client import get_error
+from tests.subscriptions.api_calls import send_receipt
 
 
 @pytest.fixture
-def production_app(app, settings, store_settings):
-    """Requesting `app` points the store clients at the loopback stores."""
-    production_app = create_production_app(
-        ProductionSettings(
-            **dict(settings),
-            **dict(store_settings),
-            smtp_host="127.0.0.1",
-            smtp_sender="hello@example.com",
-        )
+def production_app(register_app, settings, store_settings, receipt_verifier):
+    """Requesting `receipt_verifier` points the store clients at the loopback stores."""
+    production_settings = ProductionSettings(
+        **dict(settings),
+        **dict(store_settings),
+        smtp_host="127.0.0.1",
+        smtp_sender="hello@example.com",
     )
-    yield production_app
-    with production_app.app_context():
-        db.engine.dispose()
+    return register_app(create_production_app(production_settings))
 
 
 @pytest.mark.parametrize("platform", ["ios", "android"])
