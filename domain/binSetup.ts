@@ -1,7 +1,8 @@
 import { getChangedFields } from './changedFields'
 import { requireById } from './collections'
 import { calculateFootprint } from './footprint'
-import { findFreePosition, findPositionAfterResize } from './layout/placement'
+import { createElementChange } from './layout/changes'
+import { findFreePosition, findPositionAfterResize, YardFullError } from './layout/placement'
 import type { Change } from './mutations/types'
 import type { Bin, FarmState, LayoutElement, Schemas } from './types'
 
@@ -11,13 +12,11 @@ export type NewBinIds = { yardId: string; elementId: string; binId: string }
 
 /** Moves an element clear of its neighbours when a setup has made it larger. */
 function createRefitChanges(state: FarmState, element: LayoutElement, setup: BinSetup): Change[] {
-  const { id: elementId, yardId, rotation, text } = element
   const footprint = calculateFootprint(setup)
-  const yard = requireById(state.yards, yardId)
+  const yard = requireById(state.yards, element.yardId)
   const position = findPositionAfterResize(yard, state.layoutElements, element, footprint)
   if (position.x === element.x && position.y === element.y) return []
-  const body = { yardId, rotation, text, ...footprint, ...position }
-  return [{ type: 'updateElement', elementId, body }]
+  return [createElementChange('updateElement', { ...element, ...footprint, ...position })]
 }
 
 function createBinChange({ yardId, elementId, binId }: NewBinIds, setup: BinSetup): Change {
@@ -34,14 +33,21 @@ export function createElementSetupChanges(
   return [createBinChange(ids, setup), ...createRefitChanges(state, element, setup)]
 }
 
-/** Adds a bin at a free position in its yard, or at the centre of a full yard. */
+/** Adds a bin at a free position in its yard. */
 export function createNewBinChanges(state: FarmState, ids: NewBinIds, setup: BinSetup): Change[] {
   const footprint = calculateFootprint(setup)
   const yard = requireById(state.yards, ids.yardId)
-  const centre = { x: yard.canvasWidth / 2, y: yard.canvasHeight / 2 }
-  const position = findFreePosition(yard, state.layoutElements, footprint) ?? centre
-  const body = { yardId: yard.id, rotation: 0, text: null, ...footprint, ...position }
-  return [{ type: 'createElement', elementId: ids.elementId, body }, createBinChange(ids, setup)]
+  const position = findFreePosition(yard, state.layoutElements, footprint)
+  if (!position) throw new YardFullError(`Yard ${yard.id} has no free position`)
+  const element = {
+    id: ids.elementId,
+    yardId: yard.id,
+    rotation: 0,
+    text: null,
+    ...footprint,
+    ...position,
+  }
+  return [createElementChange('createElement', element), createBinChange(ids, setup)]
 }
 
 /** `bin` is the bin as the form opened with it. */

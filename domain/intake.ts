@@ -6,6 +6,7 @@ import type { Bin } from './types'
 export type BinIntake = { bin: Bin; availableBu: number; plannedBu: number }
 
 export type IntakePlan = {
+  intakeBu: number
   /** Most free space first, ties by name. */
   intakes: BinIntake[]
   /** The bushels that do not fit. */
@@ -41,5 +42,10 @@ export function planIntake(bins: Bin[], bushels: number): IntakePlan {
     return { ...space, plannedBu }
   })
   const spaceBu = sumDecimals([...spaces.map((space) => space.availableBu), -bushels])
-  return { intakes, overflowBu: remainingBu, remainingSpaceBu: Math.max(0, spaceBu) }
+  return {
+    intakeBu: bushels,
+    intakes,
+    overflowBu: remainingBu,
+    remainingSpaceBu: Math.max(0, spaceBu),
+  }
 }

@@ -37,7 +37,7 @@ function addSplitNote(note: string, amount: LoadAmount): string {
   const weights = (['gross', 'tare', 'net'] as const).flatMap((name) =>
     ticket && ticket[name] !== null ? `${name} ${ticket[name]} ${ticket.unit}` : [],
   )
-  const splitNote = [`Part of a ${calculateBushels(amount)} bu load`, ...weights].join(', ')
+  const splitNote = [`Part of a load of ${calculateBushels(amount)} bu`, ...weights].join(', ')
   const fullNote = `${note}\n${splitNote}`.trim()
   return fullNote.length > MAX_NOTE_LENGTH ? note : fullNote
 }

@@ -1,3 +1,4 @@
+import { YardFullError } from '@/domain/layout/placement'
 import { RejectionError, type Rejection, type RejectionReason } from '@/domain/rejection'
 
 import { ConnectionError, StorageError } from './errors'
@@ -14,6 +15,15 @@ const LIMIT_NOUNS = {
   bins: 'bins',
   layoutElements: 'things on its maps',
   grainTypes: 'grain types',
+}
+
+const TEXT_BY_FIELD: Record<string, TitleAndMessage> = {
+  email: ['Invalid email', 'Check the address and try again.'],
+  bushels: ['That is less than 0.1 bu', 'Check the weights.'],
+  targetMoisturePct: [
+    "It can't be dried to that",
+    'The bin needs a moisture that is above the dried one.',
+  ],
 }
 
 const TEXT_BY_REASON: Record<
@@ -104,10 +114,8 @@ const TEXT_BY_REASON: Record<
   storeUnavailable: ["We couldn't confirm your purchase", "Try again. You won't be charged twice."],
 
   // Requests
-  invalidField: ({ field }) =>
-    field === 'email'
-      ? ['Invalid email', 'Check the address and try again.']
-      : ["A value wasn't accepted", 'Check what you entered and try again.'],
+  invalidField: ({ field = '' }) =>
+    TEXT_BY_FIELD[field] ?? ["A value wasn't accepted", 'Check what you entered and try again.'],
   rateLimited: ({ retryAfterSeconds = 60 }) => [
     'Too many tries',
     `Try again in ${formatDelay(retryAfterSeconds)}.`,
@@ -139,6 +147,9 @@ export function describeError(error: unknown): ErrorText {
   if (error instanceof RejectionError) return describeRejection(error.rejection)
   if (error instanceof ConnectionError) {
     return { title: 'No connection', message: 'This needs a signal. Try again when you have one.' }
+  }
+  if (error instanceof YardFullError) {
+    return { title: 'No room left in this yard', message: 'Make it bigger in Yard settings.' }
   }
   if (error instanceof StorageError) {
     return { title: "Couldn't save on this phone", message: 'Free up some space and try again.' }

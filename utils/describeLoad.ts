@@ -1,5 +1,5 @@
 import type { ScaleTicket } from '@/domain/loadAmount'
-import type { Truckload } from '@/domain/types'
+import type { LedgerEntry, Truckload } from '@/domain/types'
 
 import { formatBushels, formatMoisture, formatNumber, formatTenths } from './formatNumber'
 import { capitalizeFirst, formatAuthor, joinDetails } from './formatText'
@@ -16,14 +16,18 @@ export function describeLoadAtBin({ direction, transferCounterpart }: Truckload)
   return `Moved ${direction === 'in' ? 'from' : 'to'} ${transferCounterpart.binName}`
 }
 
-/** "2:41 PM · Sam · 15.4%", with the reason on a second line for a voided load. */
-export function describeLoadDetails(load: Truckload, formattedTime: string): string {
-  const details = joinDetails([
-    formattedTime,
-    formatAuthor(load.loggedByName),
-    load.moisturePct !== null && formatMoisture(load.moisturePct),
-  ])
+/** "2:41 PM · Sam", with the reason on a second line for a voided load. */
+export function describeLoadDetails(
+  load: Truckload,
+  formattedTime: string,
+  lastDetail?: string,
+): string {
+  const details = joinDetails([formattedTime, formatAuthor(load.loggedByName), lastDetail])
   return load.status === 'voided' ? `${details}\nVoided: ${load.voidReason}` : details
+}
+
+export function formatEntryMoisture({ moisturePct }: LedgerEntry): string {
+  return moisturePct === null ? '' : formatMoisture(moisturePct)
 }
 
 export function formatLoadAmount({ direction, bushels }: Truckload): string {

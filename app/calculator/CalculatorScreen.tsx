@@ -51,7 +51,7 @@ export function CalculatorScreen({ route }: ScreenProps<'Calculator'>): ReactNod
                 <WhatIfCard
                   text={intakeText}
                   error={intake.error?.issues[0]?.message}
-                  plan={intakeBu > 0 ? plan : undefined}
+                  plan={plan}
                   onChangeText={setIntakeText}
                 />
                 {intakeBu > 0 && <MixedGrainNotice scope={scope} onChange={changeScope} />}

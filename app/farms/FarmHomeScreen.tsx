@@ -14,6 +14,7 @@ import { IconButton } from '@/components/ui/IconButton'
 import { Screen } from '@/components/ui/Screen'
 import { ScreenContent } from '@/components/ui/ScreenContent'
 import { ScreenHeader } from '@/components/ui/ScreenHeader'
+import { YardSection } from '@/components/yards/YardSection'
 import { findById } from '@/domain/collections'
 import { useFarm } from '@/hooks/useFarm'
 import { useSyncStatus } from '@/hooks/useSyncStatus'
@@ -47,6 +48,11 @@ export function FarmHomeScreen({ navigation, route }: ScreenProps<'FarmHome'>): 
         <ReadOnlyBanner />
         <StorageHero />
         <FarmShortcuts yardId={yard?.id} />
+        <YardSection
+          yard={yard}
+          onSelectYard={(id) => navigation.setParams({ yardId: id })}
+          onOpenBin={setOpenBinId}
+        />
         {yard && <GrainTotals />}
         <AttentionSection onOpenBin={setOpenBinId} />
         <TodaySection />

@@ -13,8 +13,8 @@ import { formatCount } from '@/utils/formatText'
 
 import { FitBadge } from './FitBadge'
 
-function describePlan(plan: IntakePlan | undefined): string {
-  if (!plan) return 'Enter bushels to see if they fit, and where.'
+function describePlan(plan: IntakePlan): string {
+  if (plan.intakeBu === 0) return `There is room for ${formatBushels(plan.remainingSpaceBu)}`
   if (plan.overflowBu > 0) return `${formatBushels(plan.overflowBu)} does not fit`
   const binCount = plan.intakes.filter((intake) => intake.plannedBu > 0).length
   return `Uses ${formatCount(binCount, 'bin')} and leaves room for ${formatBushels(plan.remainingSpaceBu)}`
@@ -23,7 +23,7 @@ function describePlan(plan: IntakePlan | undefined): string {
 type Props = {
   text: string
   error: string | undefined
-  plan: IntakePlan | undefined
+  plan: IntakePlan
   onChangeText: (text: string) => void
 }
 
@@ -50,7 +50,7 @@ export function WhatIfCard({ text, error, plan, onChangeText }: Props): ReactNod
           />
           <AppText aria-hidden>bu</AppText>
         </View>
-        {plan && <FitBadge fits={plan.overflowBu === 0} />}
+        {plan.intakeBu > 0 && <FitBadge fits={plan.overflowBu === 0} />}
       </View>
       <AppText aria-live="polite" variant="heroCaption">
         {error ?? describePlan(plan)}

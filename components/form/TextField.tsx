@@ -46,6 +46,8 @@ export function TextField<Input extends FieldValues, Output>({
   } = useController({ control, name })
   const inputRef = useRef<TextInput>(null)
   const [isFocused, setIsFocused] = useState(false)
+  // A prefilled number is usually replaced whole.
+  const [selectsOnFocus] = useState(inputProps.inputMode === 'decimal' && value !== '')
   useImperativeHandle(formRef, () => inputRef.current)
 
   function handleBlur(): void {
@@ -78,6 +80,7 @@ export function TextField<Input extends FieldValues, Output>({
             onFocus={() => setIsFocused(true)}
             onBlur={handleBlur}
             maxFontSizeMultiplier={getMaxFontScale('input')}
+            selectTextOnFocus={selectsOnFocus}
             placeholderTextColor={Colors.textSecondary}
             returnKeyType={inputProps.multiline ? 'default' : 'done'}
             style={[styles.input, inputProps.multiline && styles.multiline]}

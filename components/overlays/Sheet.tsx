@@ -55,6 +55,7 @@ export function Sheet({
       onDismiss={onClose}
     >
       <BottomSheetScrollView
+        role="dialog"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + Spacing.page }]}
       >
         {children}

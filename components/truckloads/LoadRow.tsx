@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 
 import { ListRow } from '@/components/ui/ListRow'
 import type { Truckload } from '@/domain/types'
-import { describeLoad, describeLoadDetails } from '@/utils/describeLoad'
+import { describeLoad, describeLoadDetails, formatEntryMoisture } from '@/utils/describeLoad'
 import { formatTime } from '@/utils/formatDate'
 
 import { LoadFigure } from './LoadFigure'
@@ -15,7 +15,7 @@ export function LoadRow({ load }: { load: Truckload }): ReactNode {
   return (
     <ListRow
       title={describeLoad(load)}
-      subtitle={describeLoadDetails(load, formatTime(load.occurredAt))}
+      subtitle={describeLoadDetails(load, formatTime(load.occurredAt), formatEntryMoisture(load))}
       leading={<LoadIcon load={load} />}
       trailing={
         <LoadFigure load={load} caption={load.ticketNo ? `#${load.ticketNo}` : undefined} />

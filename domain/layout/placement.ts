@@ -19,6 +19,8 @@ import { areOverlapping } from './overlap'
 const ELEMENT_GAP_M = 1
 const SEARCH_GRID_DIVISIONS = 48
 
+export class YardFullError extends Error {}
+
 /** Right of `anchor`, left, below and above: the order that continues a row. */
 function getAdjacentPoints(anchor: PositionedShape, shape: Shape): Point[] {
   const anchorExtents = getHalfExtents(anchor)

@@ -5,12 +5,12 @@ import { convertToYardPoint, getCenter } from '@/domain/layout/camera'
 import { createBinCopyChange, createElementChange } from '@/domain/layout/changes'
 import { getDefaultShape } from '@/domain/layout/elements'
 import type { Point, Shape } from '@/domain/layout/geometry'
-import { findAdjacentPosition, findFreePosition } from '@/domain/layout/placement'
+import { findAdjacentPosition, findFreePosition, YardFullError } from '@/domain/layout/placement'
 import type { Change } from '@/domain/mutations/types'
 import type { ElementKind, LayoutElement, Yard } from '@/domain/types'
 import { submitChanges } from '@/store/changes'
 import { playDropHaptic } from '@/utils/haptics'
-import { showErrorToast, showToast } from '@/utils/toast'
+import { showErrorToast } from '@/utils/toast'
 
 import { useAction } from '../useAction'
 import { useFarm } from '../useFarm'
@@ -48,10 +48,7 @@ export function useElementCreation(
   // One at a time: a second tap before the first is stored would find the same free position.
   const createAtFreePosition = useAction(
     async (template: Template, position: Point | null) => {
-      if (!position) {
-        showToast('error', 'No room left in this yard', 'Make it bigger in Yard settings.')
-        return
-      }
+      if (!position) throw new YardFullError(`Yard ${yard.id} has no free position`)
       await createElement(template, position)
       camera.revealShape({ ...template, ...position })
     },

@@ -7,8 +7,9 @@ import { IconTile } from '@/components/ui/IconTile'
 import { ListRow } from '@/components/ui/ListRow'
 import { RowFigure } from '@/components/ui/RowFigure'
 import type { Adjustment } from '@/domain/types'
+import { formatEntryMoisture } from '@/utils/describeLoad'
 import { formatDayAndTime } from '@/utils/formatDate'
-import { formatBushels, formatMoisture } from '@/utils/formatNumber'
+import { formatBushels } from '@/utils/formatNumber'
 import { capitalizeFirst, formatAuthor, joinDetails } from '@/utils/formatText'
 
 function getTitle({ kind, resultingBu }: Adjustment): string {
@@ -23,17 +24,16 @@ export function AdjustmentRow({
   adjustment: Adjustment
   now: Date
 }): ReactNode {
-  const { kind, resultingBu, grainType, moisturePct, isPending } = adjustment
-  const moisture = moisturePct === null ? '' : formatMoisture(moisturePct)
+  const { kind, resultingBu, grainType, isPending } = adjustment
+  const moisture = formatEntryMoisture(adjustment)
   const setsAmount = kind === 'setStock'
 
   return (
     <ListRow
-      title={getTitle(adjustment)}
+      title={joinDetails([getTitle(adjustment), setsAmount && moisture])}
       subtitle={joinDetails([
         formatDayAndTime(adjustment.occurredAt, now),
         formatAuthor(adjustment.loggedByName),
-        setsAmount && moisture,
       ])}
       leading={<IconTile icon={setsAmount ? SlidersHorizontal : Droplet} tone="warning" />}
       trailing={

@@ -6,9 +6,10 @@ import { LoadIcon } from '@/components/truckloads/LoadIcon'
 import { ListRow } from '@/components/ui/ListRow'
 import { isTruckload } from '@/domain/entries'
 import type { LedgerEntry } from '@/domain/types'
-import { describeLoadAtBin, describeLoadDetails } from '@/utils/describeLoad'
+import { describeLoadAtBin, describeLoadDetails, formatEntryMoisture } from '@/utils/describeLoad'
 import { formatDayAndTime } from '@/utils/formatDate'
 import { formatNumber } from '@/utils/formatNumber'
+import { joinDetails } from '@/utils/formatText'
 
 import { AdjustmentRow } from './AdjustmentRow'
 
@@ -18,7 +19,7 @@ export function HistoryRow({ entry, now }: { entry: LedgerEntry; now: Date }): R
 
   return (
     <ListRow
-      title={describeLoadAtBin(entry)}
+      title={joinDetails([describeLoadAtBin(entry), formatEntryMoisture(entry)])}
       subtitle={describeLoadDetails(entry, formatDayAndTime(entry.occurredAt, now))}
       leading={<LoadIcon load={entry} />}
       trailing={<LoadFigure load={entry} caption={`${formatNumber(entry.resultingBu)} in bin`} />}

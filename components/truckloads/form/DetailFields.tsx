@@ -1,14 +1,11 @@
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 
 import { GrainField } from '@/components/form/GrainField'
 import { NumberField } from '@/components/form/NumberField'
 import { TextField } from '@/components/form/TextField'
 import { WhenField } from '@/components/form/WhenField'
 import { Columns } from '@/components/ui/Columns'
-import { SplitRow } from '@/components/ui/SplitRow'
-import { TextButton } from '@/components/ui/TextButton'
 
-import { CounterpartyField } from './CounterpartyField'
 import { changeLoadTime, clearCarriedValues } from './loadFormEdits'
 import type { LoadFormApi } from './loadFormSchema'
 import type { LoadFormValues } from './loadFormValues'
@@ -17,8 +14,6 @@ type Props = { form: LoadFormApi; values: LoadFormValues; hasGrainField: boolean
 
 export function DetailFields({ form, values, hasGrainField }: Props): ReactNode {
   const { control } = form
-  const [hasNote, setHasNote] = useState(values.note !== '')
-  const [hasCounterparty, setHasCounterparty] = useState(values.counterparty !== '')
 
   return (
     <>
@@ -42,27 +37,6 @@ export function DetailFields({ form, values, hasGrainField }: Props): ReactNode 
         />
         <WhenField value={values.occurredAt} onChange={(time) => changeLoadTime(form, time)} />
       </Columns>
-      {hasCounterparty && <CounterpartyField form={form} values={values} />}
-      {hasNote && (
-        <TextField
-          control={control}
-          name="note"
-          label="Note"
-          multiline
-          autoFocus={values.note === ''}
-        />
-      )}
-      {!(hasNote && hasCounterparty) && (
-        <SplitRow>
-          {!hasNote && <TextButton label="Add a note" onPress={() => setHasNote(true)} />}
-          {!hasCounterparty && (
-            <TextButton
-              label={values.direction === 'in' ? 'Add the field' : 'Add the buyer'}
-              onPress={() => setHasCounterparty(true)}
-            />
-          )}
-        </SplitRow>
-      )}
     </>
   )
 }

@@ -20,6 +20,7 @@ import { DetailFields } from './DetailFields'
 import { getLoadSchema } from './loadFormSchema'
 import type { LoadFormValues } from './loadFormValues'
 import { LoadOutcome } from './LoadOutcome'
+import { OptionalFields } from './OptionalFields'
 import { TargetFields } from './TargetFields'
 
 type Props = {
@@ -89,6 +90,7 @@ export function LoadEditor({
           isCorrection={isCorrection}
         />
       )}
+      <OptionalFields form={form} values={values} />
     </FormScreen>
   )
 }
