@@ -10,8 +10,16 @@ function createProject(platform, testMatch) {
     moduleNameMapper: {
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      // Metro takes these sources too; the worklets of the prebuilt copies do not compile.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^@/(.*)$': '<rootDir>/$1',
     },
+    transformIgnorePatterns: [
+      '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom)',
+      '/node_modules/@react-native/babel-preset/',
+    ],
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/testing/mockNativeModules.ts',

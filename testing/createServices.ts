@@ -1,3 +1,5 @@
+import { FakeDatePicker } from './FakeDatePicker'
+
 export function createTokenStorage(initialToken = null) {
   let token = initialToken
   return {
@@ -26,7 +28,7 @@ export function createServices({ billing = {}, ...overrides } = {}) {
     },
     tokenStorage: createTokenStorage('token'),
     fileSharing: { shareCsv: jest.fn(async () => undefined) },
-    DatePicker: () => null,
+    DatePicker: FakeDatePicker,
     ...overrides,
   }
 }

@@ -51,6 +51,10 @@ export function pressButton(name) {
 }
 
 export async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text)
+  const controls = await screen.findAllByLabelText(label)
+  fireEvent.changeText(
+    controls.find((control) => control.type === 'TextInput'),
+    text,
+  )
   await flushUpdates()
 }

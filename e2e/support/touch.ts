@@ -3,6 +3,7 @@ import { expect } from '@playwright/test'
 // Real touch events, sent through the Chrome DevTools Protocol.
 
 const MOVE_STEP_COUNT = 20
+const REST_SECONDS = 0.1
 
 export function offsetPoint({ x, y }, offsetX, offsetY) {
   return { x: x + offsetX, y: y + offsetY }
@@ -35,7 +36,13 @@ async function startTouch(page, ...startPoints) {
       }
     },
     async endTouch() {
-      await dispatchTouch('touchEnd', [])
+      // A finger that rested before it lifted starts no fling, which would swallow the next tap.
+      const timestamp = Date.now() / 1000 + REST_SECONDS
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchEnd',
+        touchPoints: [],
+        timestamp,
+      })
       await session.detach()
     },
   }

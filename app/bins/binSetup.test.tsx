@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native'
+
+import { openBinDetail, openFarmHome } from '@/testing/farmScreens'
+import { fillField, pressButton, pressControl } from '@/testing/renderApp'
+import { getQueuedMutations } from '@/testing/session'
+
+async function openNewBinForm() {
+  await openFarmHome()
+  await pressButton('All bins')
+  await pressButton('Add bin')
+}
+
+async function openBinEditForm(bin = {}) {
+  await openBinDetail([bin])
+  await pressButton('Edit bin setup')
+}
+
+test('a new bin is offered the next number', async () => {
+  await openNewBinForm()
+
+  expect(screen.getByLabelText('Bin name')).toHaveDisplayValue('Bin 2')
+})
+
+test('a diameter chip and an eave height give the capacity', async () => {
+  await openNewBinForm()
+
+  await pressControl('radio', '30 ft wide')
+  await fillField('Eave height', '20')
+
+  expect(screen.getByText('11,361 bu')).toBeOnTheScreen()
+})
+
+test('the largest dimension is named in the chosen unit', async () => {
+  await openNewBinForm()
+
+  await pressControl('radio', 'Metres')
+  await fillField('Diameter', '61')
+  await pressButton('Save bin')
+
+  expect(screen.getByText('Must be 60.96 or less')).toBeOnTheScreen()
+})
+
+test("another shape's dimension is not saved", async () => {
+  await openNewBinForm()
+  await fillField('Diameter', '999')
+
+  await pressControl('radio', 'Rectangular')
+  await fillField('Length', '60')
+  await fillField('Width', '40')
+  await fillField('Eave height', '12')
+  await pressButton('Save bin')
+
+  expect(getQueuedMutations().at(-1).body).toMatchObject({ shape: 'rectFlat', diameter: null })
+})
+
+test('a rename sends only the name', async () => {
+  await openBinEditForm()
+
+  await fillField('Bin name', 'Big steel')
+  await pressButton('Save bin')
+
+  expect(getQueuedMutations()[0].body).toEqual({ name: 'Big steel' })
+})
+
+test('a capacity below the stock is refused', async () => {
+  await openBinEditForm({ currentBu: 8000 })
+
+  await fillField("Maker's rated capacity", '7500')
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/less than the 8,000 bu in this bin/)
+})

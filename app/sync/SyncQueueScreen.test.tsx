@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native'
+
+import { createSetStockChange } from '@/domain/adjustments'
+import {
+  createBin,
+  createLoad,
+  createLoadChange,
+  createMutation,
+  createSnapshot,
+} from '@/testing/factories'
+import { fillField, pressButton, renderApp } from '@/testing/renderApp'
+import { getQueuedMutations } from '@/testing/session'
+
+async function openFailedList(change, reason, snapshots = [createSnapshot()]) {
+  const rejection = { reason, message: reason }
+  const queue = [{ status: 'failed', mutation: createMutation(change), rejection, dependents: [] }]
+  await renderApp({ snapshots, queue })
+  await pressButton(/saved/)
+}
+
+test('a failed load is listed after the user has left its farm', async () => {
+  await openFailedList(createLoadChange(), 'notFound', [])
+
+  expect(screen.getByText('1,000 bu wheat into a bin')).toBeOnTheScreen()
+})
+
+test('a retried load waits to sync', async () => {
+  await openFailedList(createLoadChange(), 'overCapacity')
+
+  await pressButton('Retry')
+
+  expect(screen.getByRole('heading', { name: 'Waiting to sync' })).toBeOnTheScreen()
+})
+
+test('a discarded load leaves the queue', async () => {
+  await openFailedList(createLoadChange(), 'overCapacity')
+
+  await pressButton('Discard')
+  await pressButton('Discard it')
+
+  expect(getQueuedMutations()).toEqual([])
+})
+
+test('an edited load keeps its id and its time', async () => {
+  const original = { id: 'load-1', occurredAt: '2026-09-01T12:00:00.000Z' }
+  await openFailedList(createLoadChange(original), 'overCapacity')
+
+  await pressButton('Edit')
+  await fillField('Bushels', '500')
+  await pressButton('Save load')
+
+  expect(getQueuedMutations()).toMatchObject([{ body: { ...original, bushels: 500 } }])
+})
+
+test('an amount that missed a load shows that load before it is saved again', async () => {
+  const staleBin = createBin({ currentBu: 1000 })
+  const change = createSetStockChange('entry-1', staleBin, { ...staleBin, currentBu: 950 })
+  const recentEntries = [createLoad({ bushels: 500, resultingBu: 1500 })]
+  const snapshot = createSnapshot({ bins: [createBin({ currentBu: 1500 })], recentEntries })
+  await openFailedList(change, 'stockChanged', [snapshot])
+
+  await pressButton('Edit')
+
+  expect(screen.getByText('+500.0 bu')).toBeOnTheScreen()
+})

@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native'
+
+import { openBinAction } from '@/testing/farmScreens'
+import { fillField, pressButton } from '@/testing/renderApp'
+import { getQueuedMutations } from '@/testing/session'
+
+const WET_CORN_BIN = { currentBu: 1785.7, grainType: 'corn', moisturePct: 20 }
+
+async function enterWholeBinMove(destination = {}) {
+  await openBinAction('Move grain to another bin', [WET_CORN_BIN, destination])
+  await pressButton(/^Move it to which bin/)
+  await pressButton(/^Bin 2/)
+  await pressButton(/^Move all/)
+}
+
+test('a move is queued as one mutation', async () => {
+  await enterWholeBinMove()
+
+  await pressButton('Save move')
+
+  expect(getQueuedMutations()).toMatchObject([
+    { type: 'createTransfer', body: { destinationBinId: 'bin-2', bushels: 1785.7 } },
+  ])
+})
+
+test('drying takes the shrink off what arrives', async () => {
+  await enterWholeBinMove()
+
+  await fillField('Dried to', '15')
+
+  expect(screen.getByText(/Bin 2 will hold 1,680.7 bu at 15.0%/)).toBeOnTheScreen()
+})
+
+test('drying to a higher moisture is explained', async () => {
+  await enterWholeBinMove()
+
+  await fillField('Dried to', '25')
+
+  expect(screen.getByText("It can't be dried to that")).toBeOnTheScreen()
+})
+
+test('a block names the destination that is too small', async () => {
+  await enterWholeBinMove({ capacityBu: 1000 })
+
+  expect(screen.getByText('Bin 2 has room for 1,000 bu.')).toBeOnTheScreen()
+})
+
+test('a bin with another grain is not offered', async () => {
+  await openBinAction('Move grain to another bin', [WET_CORN_BIN, { currentBu: 100 }])
+
+  expect(screen.getByRole('heading', { name: 'No bin can take it' })).toBeOnTheScreen()
+})

@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native'
+
+import { openBinDetail, openLoadForm } from '@/testing/farmScreens'
+import { fillField, pressButton, pressControl } from '@/testing/renderApp'
+import { getQueuedMutations } from '@/testing/session'
+
+async function enterOverflowingLoad() {
+  await openBinDetail([{ currentBu: 9500 }, {}])
+  await pressButton('Load in')
+  await fillField('Bushels', '800')
+}
+
+test('an overflow disables Save', async () => {
+  await enterOverflowingLoad()
+
+  expect(screen.getByRole('button', { name: 'Save load' })).toBeDisabled()
+})
+
+test('the part that does not fit goes to another bin', async () => {
+  await enterOverflowingLoad()
+
+  await pressButton('Put the rest in another bin')
+  await pressButton(/^Bin 2/)
+  await pressButton('Save load')
+
+  expect(getQueuedMutations()).toMatchObject([
+    { binId: 'bin-1', body: { bushels: 500 } },
+    { binId: 'bin-2', body: { bushels: 300 } },
+  ])
+})
+
+test('a fixed amount is queued before the load, which still counts', async () => {
+  await enterOverflowingLoad()
+
+  await pressButton('Fix bin amount')
+  await fillField('Amount before this load', '9000')
+  await pressButton('Save amount')
+  await pressButton('Save load')
+
+  expect(getQueuedMutations()).toMatchObject([
+    { body: { kind: 'setStock', currentBu: 9000 } },
+    { body: { bushels: 800, isIncludedInAdjustment: false } },
+  ])
+})
+
+test('a fixed capacity lets the typed load through', async () => {
+  await enterOverflowingLoad()
+
+  await pressButton('Fix capacity')
+  await fillField("Maker's rated capacity", '11000')
+  await pressButton('Save bin')
+
+  expect(screen.getByText(/Bin 1 will hold 10,300 bu/)).toBeOnTheScreen()
+})
+
+test('marking the bin empty lets another grain in', async () => {
+  await openLoadForm([{ currentBu: 12 }])
+  await fillField('Bushels', '800')
+  await pressButton('Grain: Wheat')
+  await pressButton('Corn')
+
+  await pressButton('Mark Bin 1 empty')
+  await pressButton('Mark it empty')
+
+  expect(screen.getByText(/Bin 1 will hold 800 bu/)).toBeOnTheScreen()
+})
+
+test('a last load above the book amount can empty the bin', async () => {
+  await openLoadForm([{ currentBu: 750 }])
+  await pressControl('radio', 'Load out')
+  await fillField('Bushels', '800')
+
+  await pressButton('This load emptied the bin')
+  await pressButton('Set the amount')
+
+  expect(screen.getByText('Bin 1 will be empty')).toBeOnTheScreen()
+})
+
+test('a load that a later count includes leaves the amount unchanged', async () => {
+  await openLoadForm([{ currentBu: 2000, lastSetStockAt: new Date().toISOString() }])
+  await fillField('Bushels', '800')
+  await pressButton('When: Now')
+  await fillField('Date and time', '2026-09-01T08:00')
+
+  await pressButton('Yes, only log it')
+
+  expect(screen.getByText(/Bin 1 stays at 2,000 bu/)).toBeOnTheScreen()
+})

@@ -1,0 +1,82 @@
+import { expect, test } from '@playwright/test'
+
+import { addBin, addMember, createFarm, fetchSnapshot, logLoad } from './support/api'
+import { blockApi, getButton, getField, getText, openFarm } from './support/app'
+import { getRow, openFirstBin, saveNewLoad } from './support/farmScreens'
+
+async function fetchAmounts(farm) {
+  const { bins } = await fetchSnapshot(farm)
+  return Object.fromEntries(bins.map((bin) => [bin.name, bin.currentBu]))
+}
+
+test(
+  'an offline load is pending, then reaches a second phone',
+  { tag: '@acceptance' },
+  async ({ page, context, browser }) => {
+    const farm = await createFarm()
+    await addBin(farm, { currentBu: 1000 })
+    const ownerPage = await browser.newPage()
+    await openFarm(ownerPage, farm)
+    await openFarm(page, farm, await addMember(farm, 'editor'))
+
+    await context.setOffline(true)
+    await saveNewLoad(page, '900')
+    await expect(getText(page, 'Pending')).toBeVisible()
+    await context.setOffline(false)
+
+    await expect(getText(page, 'Pending')).toBeHidden()
+    await expect(getRow(ownerPage, /^Wheat 1 bin/)).toContainText('1,900 bu')
+  },
+)
+
+test('a queued load still counts after a restart with no connection', async ({ page }) => {
+  const farm = await createFarm()
+  await addBin(farm, { currentBu: 1000 })
+  await openFarm(page, farm)
+  await blockApi(page)
+  await saveNewLoad(page, '900')
+  await expect(getText(page, 'Load saved')).toBeVisible()
+
+  await page.reload()
+
+  await expect(getText(page, 'No connection · 1 load waiting to sync')).toBeVisible()
+  await expect(getRow(page, /^Wheat 1 bin/)).toContainText('1,900 bu')
+})
+
+test('a queued load that overflows on sync is edited and saved', async ({ page, context }) => {
+  const farm = await createFarm()
+  const bin = await addBin(farm, { currentBu: 9000 })
+  await openFarm(page, farm)
+  await context.setOffline(true)
+  await saveNewLoad(page, '900')
+  await logLoad(farm.owner, bin, { bushels: 500 })
+  await context.setOffline(false)
+
+  await getRow(page, /^Load not saved: bin would overflow/).tap()
+  await getButton(page, 'Edit').tap()
+  await getField(page, 'Bushels').fill('500')
+  await getButton(page, 'Save load').tap()
+
+  await expect(getText(page, 'Nothing left to send')).toBeVisible()
+  expect(await fetchAmounts(farm)).toEqual({ 'Bin 1': 10_000 })
+})
+
+test('a queued move that fails changes neither bin', async ({ page, context }) => {
+  const farm = await createFarm()
+  await addBin(farm, { currentBu: 1000 })
+  const destination = await addBin(farm)
+  await openFirstBin(page, farm)
+  await context.setOffline(true)
+  await getButton(page, 'More bin actions').tap()
+  await getButton(page, 'Move grain to another bin').tap()
+  await getRow(page, /^Move it to which bin/).tap()
+  await getRow(page, /^Bin 2/).tap()
+  await getRow(page, /^Move all/).tap()
+  await getButton(page, 'Save move').tap()
+
+  await logLoad(farm.owner, destination, { bushels: 9500 })
+  await context.setOffline(false)
+
+  await expect(getText(page, 'Move not saved: bin would overflow')).toBeVisible()
+  expect(await fetchAmounts(farm)).toEqual({ 'Bin 1': 1000, 'Bin 2': 9500 })
+})

@@ -1,0 +1,23 @@
+import { getButton, getField, openFarm } from './app'
+
+export function getRow(page, name) {
+  return page.getByRole('button', { name })
+}
+
+export async function openFirstBin(page, farm, account = farm.owner) {
+  await openFarm(page, farm, account)
+  await getButton(page, 'All bins').tap()
+  await getRow(page, /^Bin 1/).tap()
+}
+
+export async function chooseGrain(page, grainName) {
+  await getRow(page, /^Grain:/).tap()
+  await getButton(page, grainName).tap()
+}
+
+/** From Farm home, on a farm whose only bin holds grain. */
+export async function saveNewLoad(page, bushels) {
+  await getButton(page, 'New load').tap()
+  await getField(page, 'Bushels').fill(bushels)
+  await getButton(page, 'Save load').tap()
+}
