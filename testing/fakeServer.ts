@@ -87,6 +87,7 @@ export class FakeServer {
 
   handleRead(user, url, cachedEtag) {
     if (url === '/me') return createReply(user)
+    if (url === '/tutorials') return createReply([])
     const role = this.roleByUserId[user.id]
     const version = { revision: this.revision, permissions: createPermissions({ role }) }
     if (url === '/farms') return createReply(role ? [{ id: FARM_ID, ...version }] : [])
