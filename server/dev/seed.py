@@ -81,7 +81,7 @@ def _seed_members(farm: FarmSeed) -> dict[str, Actor]:
             insert_farm(user.id, FarmCreate(id=farm.id, name=farm.name))
         else:
             db.session.add(MembershipRecord(farm_id=farm.id, user_id=user.id, role=member.role))
-        actors[member.display_name] = Actor(user.id, farm.id)
+        actors[member.display_name] = Actor(user.id, member.display_name, farm.id)
     return actors
 
 

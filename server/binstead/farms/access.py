@@ -17,7 +17,7 @@ from binstead.farms.permissions import (
     check_permissions,
     derive_permissions,
 )
-from binstead.farms.schemas import FarmSummary
+from binstead.farms.schemas import FarmSummary, Permissions
 from binstead.members.models import MembershipRecord
 from binstead.statements import execute_statement
 
@@ -62,6 +62,7 @@ class Actor:
     """A user who acts on a farm."""
 
     user_id: UUID
+    display_name: str | None
     farm_id: UUID
 
 
@@ -70,31 +71,35 @@ def identify_actor(resource_type: ResourceType, resource_id: UUID) -> Actor:
     row = fetch_caller_row(_build_actor_query(resource_type), resource_id=resource_id)
     if row["farm_id"] is None:
         raise NotFoundError
-    return Actor(row["user_id"], row["farm_id"])
+    return Actor(row["user_id"], row["display_name"], row["farm_id"])
 
 
 def authorize_farm_read(farm_id: UUID, policy: AccessPolicy = ANY_MEMBER) -> FarmSummary:
     """Authenticate and authorize the caller in one statement."""
-    return authorize_row(fetch_caller_row(SELECT_CALLER_FARM, farm_id=farm_id), policy)
+    row = fetch_caller_row(SELECT_CALLER_FARM, farm_id=farm_id)
+    return build_farm_summary(row, authorize_row(row, policy))
 
 
-def authorize_row(row: RowMapping, policy: AccessPolicy) -> FarmSummary:
+def authorize_row(row: RowMapping, policy: AccessPolicy) -> Permissions:
     """Check a row of SELECT_CALLER_FARM against `policy`."""
     if row["role"] is None:
         raise NotFoundError
-    farm = build_farm_summary(row)
-    check_permissions(farm.permissions, policy)
-    return farm
+    permissions = read_permissions(row)
+    check_permissions(permissions, policy)
+    return permissions
 
 
-def build_farm_summary(row: RowMapping) -> FarmSummary:
-    """Convert a row of MEMBER_FARMS."""
-    permissions = derive_permissions(
+def read_permissions(row: RowMapping) -> Permissions:
+    """`row` has the columns of MEMBER_FARMS."""
+    return derive_permissions(
         role=row["role"],
         is_extra_farm=row["is_extra_farm"],
         owner_expires_at=row["owner_expires_at"],
         member_expires_at=row["member_expires_at"],
     )
+
+
+def build_farm_summary(row: RowMapping, permissions: Permissions) -> FarmSummary:
     return FarmSummary.model_validate({**row, "permissions": permissions})
 
 
@@ -113,4 +118,5 @@ def _build_actor_query(resource_type: ResourceType) -> Executable:
         resource_type.farm_id if issubclass(resource_type, FarmResourceRecord) else FarmRecord.id
     )
     farm_id = select(farm_id_column).where(resource_type.id == bindparam("resource_id"))
-    return SELECT_TOKEN_USER_ID.add_columns(farm_id.label("farm_id"))
+    columns = (UserRecord.display_name, farm_id.label("farm_id"))
+    return SELECT_TOKEN_USER_ID.join(UserRecord).add_columns(*columns)

@@ -7,7 +7,7 @@ from binstead.auth.locks import lock_user
 from binstead.auth.models import UserRecord
 from binstead.database import db
 from binstead.errors import ApiError
-from binstead.farms.access import MEMBER_FARMS, Actor, build_farm_summary
+from binstead.farms.access import MEMBER_FARMS, Actor, build_farm_summary, read_permissions
 from binstead.farms.models import FarmRecord
 from binstead.farms.permissions import is_subscription_active
 from binstead.farms.resources import DuplicateIdError
@@ -18,9 +18,8 @@ from binstead.members.models import MembershipRecord
 
 def list_farms(user_id: UUID) -> FarmSummaryList:
     query = select(MEMBER_FARMS).filter_by(member_id=user_id).order_by(MEMBER_FARMS.c.created_at)
-    return FarmSummaryList(
-        [build_farm_summary(row) for row in db.session.execute(query).mappings()]
-    )
+    rows = db.session.execute(query).mappings()
+    return FarmSummaryList([build_farm_summary(row, read_permissions(row)) for row in rows])
 
 
 def create_farm(owner_id: UUID, request: FarmCreate) -> FarmRecord:

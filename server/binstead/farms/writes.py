@@ -65,7 +65,7 @@ def run_farm_write(
         return _make_response(
             row["response_body"], row["response_status"], row["response_revision"]
         )
-    farm = authorize_row(row, policy)
+    authorize_row(row, policy)
 
     result = apply_change(actor)
     body = None if result is None else result.model_dump_json()
@@ -77,10 +77,10 @@ def run_farm_write(
             farm_id=actor.farm_id,
             response_status=status,
             response_body=body,
-            response_revision=farm.revision,
+            response_revision=row["revision"],
         )
     db.session.commit()
-    return _make_response(body, status, farm.revision)
+    return _make_response(body, status, row["revision"])
 
 
 def _read_idempotency_key() -> UUID | None:

@@ -1,3 +1,4 @@
+from dataclasses import fields
 from datetime import UTC, datetime
 from decimal import Decimal
 from typing import Literal
@@ -69,6 +70,9 @@ class LedgerEntryRecord(FarmResourceRecord):
     def clamp_to_now(self, _key: str, occurred_at: datetime) -> datetime:
         """A phone's clock can run ahead of the server's."""
         return min(occurred_at, datetime.now(UTC))
+
+    def get_column_values(self) -> dict[str, object]:
+        return {field.name: getattr(self, field.name) for field in fields(self)}
 
     @property
     def values(self) -> Stock:

@@ -1,8 +1,9 @@
 """The only writer of a bin's stock. Every function runs under the farm's lock."""
 
+from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import bindparam, exists, insert, select
 
 from binstead.bins.models import BinRecord
 from binstead.bins.service import mark_bin_updated
@@ -15,6 +16,7 @@ from binstead.grain_types.service import normalize_grain_name
 from binstead.ledger.models import LedgerEntryRecord
 from binstead.ledger.queries import LEDGER_ORDER
 from binstead.ledger.stock import EMPTY_STOCK, Stock, apply_entry, check_capacity
+from binstead.statements import execute_statement
 
 SELECT_ENTRY_TARGET = select(
     BinRecord,
@@ -26,6 +28,8 @@ SELECT_ENTRY_TARGET = select(
     )
     .scalar_subquery(),
 ).where(BinRecord.id == bindparam("bin_id"))
+
+INSERT_ENTRY = insert(LedgerEntryRecord)
 
 
 def resolve_entry_target(
@@ -49,10 +53,9 @@ def resolve_entry_target(
 def append_entry(actor: Actor, bin_record: BinRecord, entry: LedgerEntryRecord) -> None:
     entry.ledger_index = bin_record.last_ledger_index + 1
     entry.resulting_stock = _apply_record(bin_record.stock, entry)
-    db.session.add(entry)
-
     bin_record.last_ledger_index = entry.ledger_index
     _store_stock(actor, bin_record, entry.resulting_stock)
+    _insert_entry(entry)
 
 
 def replay_ledger(actor: Actor, bin_record: BinRecord, start_index: int) -> None:
@@ -79,6 +82,15 @@ def get_stock_before(bin_id: UUID, ledger_index: int) -> Stock:
         .limit(1)
     )
     return previous_entry.resulting_stock if previous_entry else EMPTY_STOCK
+
+
+def _insert_entry(entry: LedgerEntryRecord) -> None:
+    """A prebuilt INSERT holds the farm's lock for less time than the session's flush."""
+    entry.created_at = datetime.now(UTC)
+    values = entry.get_column_values()
+    # PostgreSQL generates it.
+    del values["sequence_number"]
+    execute_statement(INSERT_ENTRY, **values)
 
 
 def _apply_record(

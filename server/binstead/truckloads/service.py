@@ -43,7 +43,17 @@ def create_truckload(actor: Actor, bin_id: UUID, request: TruckloadCreate) -> Tr
         ),
     )
     append_entry(actor, bin_record, load)
-    return fetch_entry(Truckload, load.id)
+    # This is the most frequent write, and fetch_entry would hold the farm's lock for longer.
+    return Truckload.model_validate(
+        {
+            **load.get_column_values(),
+            "direction": request.direction,
+            "bin_name": bin_record.name,
+            "logged_by_name": actor.display_name,
+            "affects_stock": not load.is_included_in_adjustment,
+            "transfer_counterpart": None,
+        }
+    )
 
 
 def void_truckload(actor: Actor, load_id: UUID, request: TruckloadVoid) -> Truckload:

@@ -15,6 +15,17 @@ def test_weight_gives_the_expected_bushels(farm, case):
     assert pick_expected_fields(response.json, case) == case["expected"]
 
 
+@pytest.mark.parametrize("is_included", [False, True])
+def test_response_equals_the_stored_load(farm, bin_id, is_included):
+    farm.create_set_stock(bin_id, currentBu=500)
+
+    response = farm.post_load(
+        bin_id, occurredAt="2020-09-01T12:00:00Z", isIncludedInAdjustment=is_included
+    )
+
+    assert response.json == farm.get_load(response.json["id"])
+
+
 def test_ticket_is_stored_as_entered(farm, bin_id):
     ticket = {
         "netKg": 27_400,
@@ -99,10 +110,10 @@ def test_grain_mismatch_names_the_bin_and_its_grain(farm, bin_id):
 
 
 @pytest.mark.parametrize("initial_bushels", [0, 500])
-def test_load_takes_at_most_eight_statements(farm, bin_id, record_statements, initial_bushels):
+def test_load_takes_seven_statements(farm, bin_id, record_statements, initial_bushels):
     farm.create_set_stock(bin_id, currentBu=initial_bushels)
 
     with record_statements() as statements:
         farm.create_load(bin_id)
 
-    assert len(statements) <= 8
+    assert len(statements) == 7
