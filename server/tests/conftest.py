@@ -36,7 +36,7 @@ def pytest_sessionstart():
     try:
         prepare_database(TEST_SETTINGS.database_url, reset=True)
     except SystemExit as error:
-        pytest.exit(f"{error} TEST_DATABASE_URL selects the server.", returncode=1)
+        raise pytest.UsageError(f"{error} TEST_DATABASE_URL selects the server.") from None
 
 
 @pytest.fixture(scope="session")
