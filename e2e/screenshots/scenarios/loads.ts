@@ -1,0 +1,63 @@
+import { addBin, createFarm, logLoad } from '../../support/api'
+import { getByRole, openFarm } from '../../support/app'
+import { openDemoFarmAs } from '../../support/demoFarm'
+import { getRow, saveNewLoad } from '../../support/farmScreens'
+import { dragFinger, getCenter, offsetPoint } from '../../support/touch'
+import { test } from '../tour'
+
+test('the load form and its blocks', async ({ page, tour }) => {
+  await openDemoFarmAs(page, 'owner')
+  await tour.tapButtons(/^Bin 3,/, 'Load in')
+  await getByRole(page, 'radio', 'Scale weight').tap()
+  await tour.fillFields({ Tare: '28,400', 'Ticket number': '20418', Gross: '84,260' })
+  await tour.captureScreen('01-scale-load', 'Scale weight')
+  await getByRole(page, 'radio', 'Bushels').tap()
+  await tour.fillFields({ Bushels: '2176' })
+  await tour.captureScreen('02-over-capacity', 'Fix capacity')
+  await tour.tapButtons('Put the rest in another bin')
+  await tour.captureScreen('03-bin-menu', 'Where does')
+  await tour.tapButtons(/^Bin 5/)
+  await tour.captureScreen('04-split', 'Undo the split')
+  await tour.tapButtons('Undo the split', 'Grain: Wheat', 'Corn')
+  await tour.captureScreen('05-grain-mismatch', 'Fix bin amount')
+  await tour.tapButtons('Back')
+  await tour.captureScreen('06-discard', 'Keep editing')
+  await tour.tapButtons('Discard', 'More bin actions', /^Move grain/, /^Move it to/, /^Bin 5/)
+  await tour.fillFields({ 'Bushels to move': '1000', 'Dried to': '14' })
+  await tour.captureScreen('07-move', 'of shrink')
+})
+
+test('the log', async ({ page, tour }) => {
+  await openDemoFarmAs(page, 'editor')
+  await tour.tapButtons('Truckloads')
+  await tour.captureScreen('08-log', 'All dates')
+  const rowCenter = await getCenter(getRow(page, /^Canola out of/).first())
+  await dragFinger(page, rowCenter, offsetPoint(rowCenter, -110, 0))
+  await tour.captureFrame('09-swipe')
+  await tour.tapButtons(/^Wheat into/)
+  await tour.captureScreen('10-load', 'Logged by')
+  await tour.tapButtons('Correct')
+  await tour.captureScreen('11-correct', 'Save correction')
+  await tour.tapButtons('Back', /^Wheat into/, 'Void')
+  await tour.captureScreen('12-void', 'Void this load')
+})
+
+test('offline, pending and failed', async ({ page, context, tour }) => {
+  const farm = await createFarm()
+  const bin = await addBin(farm, { currentBu: 8800 })
+  await openFarm(page, farm)
+  await context.setOffline(true)
+  await saveNewLoad(page, '1010')
+  await tour.captureScreen('13-home-offline', '1 load waiting')
+  await tour.tapButtons(/waiting to sync/)
+  await tour.captureScreen('14-waiting', 'Sync now')
+  await logLoad(farm.owner, bin, { bushels: 905, ticketNo: '20417' })
+  await context.setOffline(false)
+  await tour.captureScreen('15-failed', 'Discard')
+  await page.getByText("It's kept in the Failed list").tap()
+  await context.setOffline(true)
+  await tour.tapButtons('Back', 'Truckloads', /#20417/, 'Void')
+  await tour.fillFields({ Reason: 'Logged twice' })
+  await tour.tapButtons('Void this load')
+  await tour.captureScreen('16-log-offline', 'All dates')
+})

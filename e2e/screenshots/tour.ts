@@ -1,0 +1,31 @@
+import { expect, test as baseTest } from '@playwright/test'
+
+import { getButton, getField } from '../support/app'
+
+function createTour(page) {
+  return {
+    /** Saves the screen once two frames in a row are equal. */
+    async captureFrame(name) {
+      await expect(page).toHaveScreenshot(`${name}.png`, { scale: 'device' })
+    },
+    /** Like `captureFrame`, after loading has ended and `expectedText` is in view. */
+    async captureScreen(name, expectedText) {
+      await page.getByText(expectedText).filter({ visible: true }).last().scrollIntoViewIfNeeded()
+      await expect(page.getByRole('progressbar')).toHaveCount(0)
+      await this.captureFrame(name)
+    },
+    /** Taps each button in turn. A string is a whole name. */
+    async tapButtons(...names) {
+      for (const name of names) await getButton(page, name).first().tap()
+    },
+    async fillFields(textByLabel) {
+      for (const [label, text] of Object.entries(textByLabel))
+        await getField(page, label).fill(text)
+    },
+    discardForm() {
+      return this.tapButtons('Back', 'Discard')
+    },
+  }
+}
+
+export const test = baseTest.extend({ tour: ({ page }, provide) => provide(createTour(page)) })
