@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config'
 
+import { version } from './package.json'
+
 const APP_ID = 'com.binstead.app'
 // Each upload to a store needs a higher number.
 const BUILD_NUMBER = 1
@@ -20,7 +22,7 @@ const config: ExpoConfig = {
   name: 'Binstead',
   slug: 'binstead',
   scheme: 'binstead',
-  version: '0.1.0',
+  version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'light',

@@ -11,7 +11,8 @@ startCrashReporting(process.env.EXPO_PUBLIC_SENTRY_DSN)
 
 const { productId, ...settings } = z
   .object({
-    apiUrl: z.url(),
+    // Release builds block plain HTTP.
+    apiUrl: z.url({ protocol: /^https$/ }),
     termsUrl: z.url(),
     privacyUrl: z.url(),
     productId: z.string().min(1),

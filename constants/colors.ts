@@ -28,6 +28,7 @@ export const Colors = {
 
 export const Gradients = {
   hero: [Colors.primaryDeepest, '#17663A', Colors.primary],
+  pageFade: [`${Colors.page}00`, Colors.page],
   activeTab: [Colors.primary, Colors.primaryDark],
 } as const
 

@@ -21,9 +21,6 @@ export const Size = {
   dock: 76,
 } as const
 
-/** On a shorter screen, drawings shrink so that the main action stays in view. */
-export const SHORT_SCREEN_HEIGHT = 700
-
 export const Shadows = {
   card: '0 6px 20px rgba(0, 0, 0, 0.05)',
   control: '0 2px 8px rgba(0, 0, 0, 0.07)',

@@ -4,6 +4,8 @@ import { roundHalfUp, sumDecimals } from './decimal'
 import type { Bin } from './types'
 import { convertPoundsToTonnes } from './units'
 
+const MIN_ROUNDED_TOTAL_BU = 10_000
+
 export type StorageTotal = { currentBu: number; capacityBu: number }
 
 export type GrainGroup = { grainType: string; bushels: number; bins: Bin[] }
@@ -13,6 +15,11 @@ export function calculateStorageTotal(bins: Bin[]): StorageTotal {
     currentBu: sumBushels(bins),
     capacityBu: bins.reduce((total, bin) => total + bin.capacityBu, 0),
   }
+}
+
+/** Tenths of a bushel are noise in a large farm's headline figure. */
+export function roundFarmTotal(bushels: number): number {
+  return bushels < MIN_ROUNDED_TOTAL_BU ? bushels : roundHalfUp(bushels, 0)
 }
 
 /** The bins that hold each grain, largest amount first. */

@@ -79,7 +79,7 @@ test('a measurement is compared with the book', async () => {
 
   await fillField('Eave down to the grain', '3')
 
-  expect(screen.getByText("243.5 bu less than the book's 9,900 bu")).toBeOnTheScreen()
+  expect(screen.getByText('243.5 bu less than the 9,900 bu on the book')).toBeOnTheScreen()
 })
 
 test('a measurement is saved as the amount', async () => {

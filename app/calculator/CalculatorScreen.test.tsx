@@ -24,7 +24,7 @@ test('an unreadable intake gets a message', async () => {
 test('in a mixed yard, picking the grain counts only the bins that can take it', async () => {
   await enterIntake([{ currentBu: 1000 }, { currentBu: 4000, grainType: 'corn' }, {}], '500')
 
-  await pressButton(/^These bins hold different grains/)
+  await pressButton('Pick the grain')
   await pressButton('Corn')
 
   expect(screen.getByText('16,000 bu free')).toBeOnTheScreen()

@@ -79,6 +79,7 @@ export function CalculatorScreen({ route }: ScreenProps<'Calculator'>): ReactNod
             <IntakeRow
               intake={item}
               hasPlan={intakeBu > 0}
+              grainName={scope.mode === 'grain' ? scope.grainName : undefined}
               onPress={() => setOpenBinId(item.bin.id)}
             />
           </ListCardCell>

@@ -23,7 +23,7 @@ import { updatePreferences } from '@/store/usePreferencesStore'
 
 export function FarmHomeScreen({ navigation, route }: ScreenProps<'FarmHome'>): ReactNode {
   const { farmId, yardId } = route.params
-  const { farm, yards } = useFarm()
+  const { farm, yards, bins } = useFarm()
   const syncStatus = useSyncStatus(farmId)
   const [openBinId, setOpenBinId] = useState<string | null>(null)
   const yard = findById(yards, yardId) ?? yards[0]
@@ -46,7 +46,7 @@ export function FarmHomeScreen({ navigation, route }: ScreenProps<'FarmHome'>): 
       <ScreenContent onRefresh={refreshAll}>
         <SyncBanner farmId={farmId} />
         <ReadOnlyBanner />
-        <StorageHero />
+        {bins.length > 0 && <StorageHero />}
         <FarmShortcuts yardId={yard?.id} />
         <YardSection
           yard={yard}

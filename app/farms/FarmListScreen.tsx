@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/Screen'
 import { ScreenContent } from '@/components/ui/ScreenContent'
 import { TabHeader } from '@/components/ui/TabHeader'
 import { useNow } from '@/hooks/useNow'
+import { useScreenSize } from '@/hooks/useScreenSize'
 import { useUser } from '@/hooks/useUser'
 import { refreshAll } from '@/store/sync/runner'
 import { useSyncStore } from '@/store/useSyncStore'
@@ -23,6 +24,7 @@ function getGreeting(now: Date): string {
 export function FarmListScreen({ navigation }: ScreenProps<'FarmList'>): ReactNode {
   const user = useUser()
   const now = useNow()
+  const { isNarrow } = useScreenSize()
 
   useFocusEffect(
     useCallback(() => {
@@ -39,7 +41,7 @@ export function FarmListScreen({ navigation }: ScreenProps<'FarmList'>): ReactNo
         action={
           <Button
             label="New farm"
-            icon={Plus}
+            icon={isNarrow ? undefined : Plus}
             isCompact
             onPress={() => navigation.navigate('NewFarm')}
           />

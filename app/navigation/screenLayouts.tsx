@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
 import type { ReactElement } from 'react'
 
 import { BinGate } from '@/components/bins/BinGate'
 import { EditorGate } from '@/components/farms/EditorGate'
 import { FarmGate } from '@/components/farms/FarmGate'
+import { SheetHost } from '@/components/overlays/SheetHost'
 import { FarmLimitGate } from '@/components/subscription/FarmLimitGate'
 import { PaidFeatureGate } from '@/components/subscription/PaidFeatureGate'
 
@@ -11,7 +11,7 @@ type LayoutProps = { route: { name: string; params?: object }; children: ReactEl
 
 /** A sheet opens inside its screen: above the dock, and below the screens pushed after it. */
 export function renderSheetLayout({ children }: LayoutProps): ReactElement {
-  return <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+  return <SheetHost>{children}</SheetHost>
 }
 
 /** For a farm's screens that every member can open. */

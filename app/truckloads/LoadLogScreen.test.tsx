@@ -60,8 +60,10 @@ test('chosen dates cover whole local days', async () => {
   await openLoadLog()
 
   await pressButton('Dates: All dates')
-  await pressButton('Choose dates…')
+  await pressButton('Choose the first day…')
   await fillField('First day', '2026-09-01T10:00')
+  await pressButton(/^Dates:/)
+  await pressButton('Choose the last day…')
   await fillField('Last day', '2026-09-02T10:00')
 
   expect(mockApi.history.get.at(-1).params).toMatchObject({

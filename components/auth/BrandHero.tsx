@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
 import { BinGroupDrawing } from '@/components/drawings/BinGroupDrawing'
 import { AppText } from '@/components/ui/AppText'
 import { HeroCard } from '@/components/ui/HeroCard'
 import { Colors } from '@/constants/colors'
-import { SHORT_SCREEN_HEIGHT } from '@/constants/layout'
+import { useScreenSize } from '@/hooks/useScreenSize'
 
 export function BrandHero(): ReactNode {
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT
+  const { isShort } = useScreenSize()
 
   return (
     <HeroCard>
-      <BinGroupDrawing height={isShortScreen ? 84 : 156} />
+      <BinGroupDrawing height={isShort ? 84 : 156} />
       <View>
         <AppText variant="title" color={Colors.textOnDark} align="center">
           Binstead

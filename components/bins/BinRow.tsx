@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 
 import { Badge } from '@/components/ui/Badge'
-import { ListRow } from '@/components/ui/ListRow'
+import { FigureRow } from '@/components/ui/FigureRow'
 import { RowFigure } from '@/components/ui/RowFigure'
 import { getFillPct, isAboveDry } from '@/domain/bins'
 import { findById } from '@/domain/collections'
@@ -17,7 +17,7 @@ export function BinRow({ bin, onPress }: { bin: Bin; onPress: () => void }): Rea
   const { yards, grainTypes } = useFarm()
 
   return (
-    <ListRow
+    <FigureRow
       title={bin.name}
       subtitle={joinDetails([
         describeContents(bin),

@@ -5,7 +5,6 @@ import { AppText } from '@/components/ui/AppText'
 import { FillBar } from '@/components/ui/FillBar'
 import { PressableScale } from '@/components/ui/PressableScale'
 import { SplitRow } from '@/components/ui/SplitRow'
-import { Colors } from '@/constants/colors'
 import { Spacing } from '@/constants/layout'
 import { getFillFraction } from '@/domain/bins'
 import type { BinIntake } from '@/domain/intake'
@@ -14,15 +13,21 @@ import { describeContents } from '@/utils/describeBin'
 import { formatBushels, formatNumber } from '@/utils/formatNumber'
 import { getGrainColor } from '@/utils/grainColor'
 
-type Props = { intake: BinIntake; hasPlan: boolean; onPress: () => void }
+type Props = {
+  intake: BinIntake
+  hasPlan: boolean /** The grain that is coming in, if one is chosen. */
+  grainName: string | undefined
+  onPress: () => void
+}
 
 export function IntakeRow({
   intake: { bin, availableBu, plannedBu },
   hasPlan,
+  grainName,
   onPress,
 }: Props): ReactNode {
   const { grainTypes } = useFarm()
-  const color = bin.grainType ? getGrainColor(bin.grainType, grainTypes) : Colors.primary
+  const color = getGrainColor(bin.grainType ?? grainName ?? null, grainTypes)
 
   return (
     <PressableScale onPress={onPress} style={styles.row}>

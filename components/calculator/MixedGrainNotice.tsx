@@ -1,17 +1,13 @@
 import Wheat from 'lucide-react-native/icons/wheat'
 import type { ReactNode } from 'react'
 
-import { AppText } from '@/components/ui/AppText'
-import { IconTile } from '@/components/ui/IconTile'
-import { ListCard } from '@/components/ui/ListCard'
-import { ListRow } from '@/components/ui/ListRow'
-import { Colors } from '@/constants/colors'
+import { createGrainOptions } from '@/components/grainTypes/createGrainOptions'
+import { Button } from '@/components/ui/Button'
+import { Notice } from '@/components/ui/Notice'
 import { getBinsInScope, type IntakeScope } from '@/domain/intake'
 import { groupByGrain } from '@/domain/totals'
 import { useFarm } from '@/hooks/useFarm'
 import { showMenu } from '@/store/useDialogStore'
-
-import { createGrainOptions } from '../grainTypes/createGrainOptions'
 
 type Props = { scope: IntakeScope; onChange: (changes: Partial<IntakeScope>) => void }
 
@@ -28,18 +24,13 @@ export function MixedGrainNotice({ scope, onChange }: Props): ReactNode {
   }
 
   return (
-    <ListCard tone="warning">
-      <ListRow
-        title="These bins hold different grains"
-        subtitle="One grain can't use all of this room."
-        leading={<IconTile icon={Wheat} tone="warning" />}
-        trailing={
-          <AppText variant="control" color={Colors.primaryDark}>
-            Pick grain
-          </AppText>
-        }
-        onPress={pickGrain}
-      />
-    </ListCard>
+    <Notice
+      tone="warning"
+      icon={Wheat}
+      title="These bins hold different grains"
+      message="One grain can't use all of this room."
+    >
+      <Button label="Pick the grain" variant="secondary" isCompact onPress={pickGrain} />
+    </Notice>
   )
 }

@@ -8,6 +8,7 @@ import { Colors, SteelColors } from '@/constants/colors'
 import { Spacing } from '@/constants/layout'
 import { getMaxFontScale, Typography } from '@/constants/typography'
 import type { IntakePlan } from '@/domain/intake'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { formatBushels } from '@/utils/formatNumber'
 import { formatCount } from '@/utils/formatText'
 
@@ -28,6 +29,9 @@ type Props = {
 }
 
 export function WhatIfCard({ text, error, plan, onChangeText }: Props): ReactNode {
+  const result = error ?? describePlan(plan)
+  useAnnouncement(result)
+
   return (
     <HeroCard>
       <AppText aria-hidden variant="overline" color={Colors.heroCaption}>
@@ -42,7 +46,6 @@ export function WhatIfCard({ text, error, plan, onChangeText }: Props): ReactNod
             onChangeText={onChangeText}
             inputMode="decimal"
             returnKeyType="done"
-            selectTextOnFocus
             placeholder="0"
             placeholderTextColor={SteelColors.frame}
             maxFontSizeMultiplier={getMaxFontScale('largeFigure')}
@@ -52,9 +55,7 @@ export function WhatIfCard({ text, error, plan, onChangeText }: Props): ReactNod
         </View>
         {plan.intakeBu > 0 && <FitBadge fits={plan.overflowBu === 0} />}
       </View>
-      <AppText aria-live="polite" variant="heroCaption">
-        {error ?? describePlan(plan)}
-      </AppText>
+      <AppText variant="heroCaption">{result}</AppText>
     </HeroCard>
   )
 }

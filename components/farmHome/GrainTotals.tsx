@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 
 import { GrainTile } from '@/components/grainTypes/GrainTile'
+import { FigureRow } from '@/components/ui/FigureRow'
 import { ListCard } from '@/components/ui/ListCard'
-import { ListRow } from '@/components/ui/ListRow'
 import { RowFigure } from '@/components/ui/RowFigure'
 import { SectionHeader } from '@/components/ui/SectionHeader'
 import { TextButton } from '@/components/ui/TextButton'
@@ -39,13 +39,13 @@ export function GrainTotals(): ReactNode {
       />
       <ListCard>
         {groups.length === 0 && (
-          <ListRow
+          <FigureRow
             title="No grain in storage"
             subtitle={canFillBin ? 'Tap a bin to set what it holds, or log a load.' : undefined}
           />
         )}
         {groups.map((group) => (
-          <ListRow
+          <FigureRow
             key={group.grainType}
             title={capitalizeFirst(group.grainType)}
             subtitle={joinDetails([

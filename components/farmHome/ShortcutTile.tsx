@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { AppText } from '@/components/ui/AppText'
 import { IconTile } from '@/components/ui/IconTile'
@@ -8,18 +8,16 @@ import { PressableScale } from '@/components/ui/PressableScale'
 import { Colors, type Tone } from '@/constants/colors'
 import { Shadows, Spacing } from '@/constants/layout'
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography'
-
-// Below this width, four labels do not fit in one row.
-const MIN_FOUR_COLUMN_WIDTH = 350
+import { useScreenSize } from '@/hooks/useScreenSize'
 
 type Props = { label: string; icon: LucideIcon; tone: Tone; onPress: () => void }
 
 export function ShortcutTile({ label, icon, tone, onPress }: Props): ReactNode {
-  const { width, fontScale } = useWindowDimensions()
-  const hasTwoColumns = width / fontScale < MIN_FOUR_COLUMN_WIDTH
+  // Four labels do not fit in one row of a narrow screen.
+  const { isNarrow } = useScreenSize()
 
   return (
-    <PressableScale onPress={onPress} style={[styles.tile, hasTwoColumns && styles.wideTile]}>
+    <PressableScale onPress={onPress} style={[styles.tile, isNarrow && styles.wideTile]}>
       <IconTile icon={icon} tone={tone} />
       <AppText variant="badge" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {label}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '@/components/ui/AppText'
 import { BushelFigure } from '@/components/ui/BushelFigure'
@@ -12,7 +12,7 @@ import { SplitRow } from '@/components/ui/SplitRow'
 import { Colors } from '@/constants/colors'
 import { getAvailableBu, getFillFraction, getFillPct } from '@/domain/bins'
 import { canEdit } from '@/domain/permissions'
-import { calculateStorageTotal } from '@/domain/totals'
+import { calculateStorageTotal, roundFarmTotal } from '@/domain/totals'
 import { useFarm } from '@/hooks/useFarm'
 import { formatBushels } from '@/utils/formatNumber'
 
@@ -22,16 +22,16 @@ export function StorageHero(): ReactNode {
   const navigation = useNavigation()
   const { farm, bins, permissions } = useFarm()
   const total = calculateStorageTotal(bins)
-  const canLogLoads = canEdit(permissions) && bins.length > 0
+  const canLogLoads = canEdit(permissions)
 
   return (
     <HeroCard>
       <SplitRow>
-        <View accessible>
+        <View accessible style={styles.total}>
           <AppText variant="overline" color={Colors.heroCaption}>
             In storage
           </AppText>
-          <BushelFigure bushels={total.currentBu} isOnHero />
+          <BushelFigure bushels={roundFarmTotal(total.currentBu)} isOnHero />
         </View>
         {canLogLoads && (
           <Button
@@ -39,20 +39,27 @@ export function StorageHero(): ReactNode {
             icon={Plus}
             variant="lime"
             isCompact
+            style={styles.button}
             onPress={() => navigation.navigate('NewLoad', { farmId: farm.id })}
           />
         )}
       </SplitRow>
       <FillBar isOnHero segments={[{ fraction: getFillFraction(total), color: Colors.lime }]} />
-      {bins.length > 0 ? (
-        <SplitRow>
-          <AppText variant="heroCaption">{getFillPct(total)}% full</AppText>
-          <AppText variant="heroCaption">Room for {formatBushels(getAvailableBu(total))}</AppText>
-        </SplitRow>
-      ) : (
-        <AppText variant="heroCaption">No bins set up yet</AppText>
-      )}
+
+      <SplitRow>
+        <AppText variant="heroCaption">{getFillPct(total)}% full</AppText>
+        <AppText variant="heroCaption">
+          Room for {formatBushels(roundFarmTotal(getAvailableBu(total)))}
+        </AppText>
+      </SplitRow>
+
       {canLogLoads && <RepeatLoadButton />}
     </HeroCard>
   )
 }
+
+const styles = StyleSheet.create({
+  // The button keeps its width beside the total, and fills the row when it wraps below it.
+  total: { flexGrow: 1000 },
+  button: { flexGrow: 1 },
+})

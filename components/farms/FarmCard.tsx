@@ -9,7 +9,7 @@ import { FillBar } from '@/components/ui/FillBar'
 import { PressableScale } from '@/components/ui/PressableScale'
 import { SplitRow } from '@/components/ui/SplitRow'
 import { Spacing } from '@/constants/layout'
-import { calculateStorageTotal, groupByGrain } from '@/domain/totals'
+import { calculateStorageTotal, groupByGrain, roundFarmTotal } from '@/domain/totals'
 import type { FarmState } from '@/domain/types'
 import { formatCount, joinDetails } from '@/utils/formatText'
 import { getGrainColor } from '@/utils/grainColor'
@@ -37,7 +37,7 @@ export function FarmCard({ state, onPress }: { state: FarmState; onPress: () => 
           <RoleBadge role={permissions.role} />
         </View>
         <SplitRow>
-          <BushelFigure bushels={total.currentBu} />
+          <BushelFigure bushels={roundFarmTotal(total.currentBu)} />
           <AppText variant="caption">
             {joinDetails([formatCount(bins.length, 'bin'), formatCount(yards.length, 'yard')])}
           </AppText>

@@ -9,6 +9,7 @@ import { ErrorNotice } from '@/components/ui/ErrorNotice'
 import { Skeleton } from '@/components/ui/Skeleton'
 import { useCachedFarms } from '@/hooks/useCachedFarms'
 import { useFarmNavigation } from '@/hooks/useFarmNavigation'
+import { useReceivedInvitations } from '@/hooks/useInvitationLists'
 import { syncAccount } from '@/store/sync/runner'
 import { useFarmStore } from '@/store/useFarmStore'
 import { useSyncStore } from '@/store/useSyncStore'
@@ -21,6 +22,7 @@ export function FarmCards(): ReactNode {
   const states = useCachedFarms()
   const hasNoFarms = useFarmStore((state) => state.farmIds?.length === 0)
   const syncError = useSyncStore((state) => state.error)
+  const { data: invitations = [] } = useReceivedInvitations()
 
   if (hasNoFarms) {
     return (
@@ -28,7 +30,12 @@ export function FarmCards(): ReactNode {
         title="Create your first farm"
         message="Draw your bin yards and always know what's in each bin."
       >
-        <Button label="Create a farm" icon={Plus} onPress={() => navigation.navigate('NewFarm')} />
+        <Button
+          label="Create a farm"
+          icon={Plus}
+          variant={invitations.length > 0 ? 'secondary' : 'primary'}
+          onPress={() => navigation.navigate('NewFarm')}
+        />
         <TutorialLink tutorialId="first-farm" />
       </EmptyState>
     )

@@ -4,14 +4,15 @@ import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/ui/AppText'
 import { Colors } from '@/constants/colors'
 import { Spacing } from '@/constants/layout'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 
 export function FieldMessage({ error, hint }: { error?: string; hint?: string }): ReactNode {
+  useAnnouncement(error)
   if (!error && !hint) return null
 
   return (
     <AppText
       role={error ? 'alert' : undefined}
-      aria-live="polite"
       variant="caption"
       color={error ? Colors.danger : Colors.textSecondary}
       style={styles.message}

@@ -7,5 +7,5 @@ import { TextField, type TextFieldProps } from './TextField'
 export function NumberField<Input extends FieldValues, Output>(
   props: TextFieldProps<Input, Output>,
 ): ReactNode {
-  return <TextField inputMode="decimal" autoCorrect={false} {...props} />
+  return <TextField inputMode="decimal" autoCorrect={false} selectTextOnFocus {...props} />
 }

@@ -5,7 +5,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form'
-import { Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
+import { Keyboard, Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
 
 import { AppText } from '@/components/ui/AppText'
 import { Colors } from '@/constants/colors'
@@ -38,6 +38,7 @@ export function TextField<Input extends FieldValues, Output>({
   hint,
   isInvalid = false,
   onNext,
+  selectTextOnFocus,
   ...inputProps
 }: TextFieldProps<Input, Output>): ReactNode {
   const {
@@ -46,9 +47,19 @@ export function TextField<Input extends FieldValues, Output>({
   } = useController({ control, name })
   const inputRef = useRef<TextInput>(null)
   const [isFocused, setIsFocused] = useState(false)
-  // A prefilled number is usually replaced whole.
-  const [selectsOnFocus] = useState(inputProps.inputMode === 'decimal' && value !== '')
   useImperativeHandle(formRef, () => inputRef.current)
+
+  function focusInput(): void {
+    // Android's Back hides the keyboard but keeps the focus, and then focus() does nothing.
+    if (!Keyboard.isVisible()) inputRef.current?.blur()
+    inputRef.current?.focus()
+  }
+
+  function handleFocus(): void {
+    setIsFocused(true)
+    // TextInput's own prop ignores autoFocus on iOS, and selects again during typing on Android.
+    if (selectTextOnFocus) inputRef.current?.setSelection(0, value.length)
+  }
 
   function handleBlur(): void {
     setIsFocused(false)
@@ -60,7 +71,7 @@ export function TextField<Input extends FieldValues, Output>({
       <Pressable
         accessible={false}
         tabIndex={-1}
-        onPress={() => inputRef.current?.focus()}
+        onPress={focusInput}
         style={[
           fieldStyles.box,
           isFocused && fieldStyles.focused,
@@ -77,10 +88,9 @@ export function TextField<Input extends FieldValues, Output>({
             accessibilityHint={unit}
             value={value}
             onChangeText={onChange}
-            onFocus={() => setIsFocused(true)}
+            onFocus={handleFocus}
             onBlur={handleBlur}
             maxFontSizeMultiplier={getMaxFontScale('input')}
-            selectTextOnFocus={selectsOnFocus}
             placeholderTextColor={Colors.textSecondary}
             returnKeyType={inputProps.multiline ? 'default' : 'done'}
             style={[styles.input, inputProps.multiline && styles.multiline]}

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react'
 
+import { TutorialLink } from '@/components/tutorials/TutorialLink'
 import { AppText } from '@/components/ui/AppText'
+import { Card } from '@/components/ui/Card'
 import { ErrorNotice } from '@/components/ui/ErrorNotice'
 import { ListCard } from '@/components/ui/ListCard'
 import { SectionHeader } from '@/components/ui/SectionHeader'
@@ -22,9 +24,12 @@ export function PendingInvitations(): ReactNode {
       {isPending && <Skeleton cardCount={1} />}
       <ErrorNotice error={error} onRetry={refetch} />
       {invitations?.length === 0 && (
-        <AppText variant="paragraph">
-          No one is waiting to join. Everyone you invite sees the same bins.
-        </AppText>
+        <Card>
+          <AppText variant="paragraph" align="center">
+            No one is waiting to join. Everyone you invite sees the same bins.
+          </AppText>
+          <TutorialLink tutorialId="sharing" />
+        </Card>
       )}
       {invitations && invitations.length > 0 && (
         <ListCard>

@@ -5,12 +5,14 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet'
 import { useIsFocused } from '@react-navigation/native'
-import { useEffect, useRef, type ReactNode } from 'react'
-import { BackHandler, StyleSheet } from 'react-native'
+import { useContext, useEffect, useRef, type ReactNode } from 'react'
+import { BackHandler, Keyboard, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Colors, SteelColors } from '@/constants/colors'
 import { Radius, Spacing } from '@/constants/layout'
+
+import { SheetOpenContext } from './SheetHost'
 
 const SNAP_POINTS = ['94%']
 
@@ -29,8 +31,14 @@ export function Sheet({
   const sheetRef = useRef<BottomSheetModal>(null)
   const insets = useSafeAreaInsets()
   const isFocused = useIsFocused()
+  const setIsSheetOpen = useContext(SheetOpenContext)
 
-  useEffect(() => sheetRef.current?.present(), [])
+  useEffect(() => {
+    Keyboard.dismiss()
+    sheetRef.current?.present()
+    setIsSheetOpen?.(true)
+    return () => setIsSheetOpen?.(false)
+  }, [setIsSheetOpen])
 
   useEffect(() => {
     if (!isFocused) return

@@ -17,7 +17,7 @@ export function ToastCard({ title, message, isError = false }: Props): ReactNode
     <Pressable
       role="alert"
       onPress={() => Toast.hide()}
-      style={[styles.card, isError && styles.error]}
+      style={[styles.card, isError ? styles.error : styles.success]}
     >
       <Icon color={isError ? Colors.textOnDark : Colors.lime} size={Size.icon} />
       <View style={styles.text}>
@@ -41,15 +41,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: Spacing.md,
-    // Leaves the header's Back button free.
-    marginLeft: Spacing.page + Size.touchTarget + Spacing.sm,
-    marginRight: Spacing.lg,
+    marginHorizontal: Spacing.lg,
     paddingHorizontal: 14,
     paddingVertical: Spacing.sm,
     borderRadius: Radius.button,
     backgroundColor: Colors.primaryDeepest,
     boxShadow: Shadows.floating,
   },
+  // A confirmation never takes a tap from the header under it.
+  success: { pointerEvents: 'none' },
   error: { backgroundColor: Colors.danger },
   text: { flex: 1 },
 })

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { BinGroupDrawing } from '@/components/drawings/BinGroupDrawing'
 import { AppText } from '@/components/ui/AppText'
@@ -9,7 +9,8 @@ import { IconButton } from '@/components/ui/IconButton'
 import { Screen } from '@/components/ui/Screen'
 import { ScreenContent } from '@/components/ui/ScreenContent'
 import { ScreenFooter } from '@/components/ui/ScreenFooter'
-import { SHORT_SCREEN_HEIGHT, Spacing } from '@/constants/layout'
+import { Spacing } from '@/constants/layout'
+import { useScreenSize } from '@/hooks/useScreenSize'
 
 import { PaidFeatureList } from './PaidFeatureList'
 import { PurchaseControls } from './PurchaseControls'
@@ -22,7 +23,7 @@ type Props = {
 
 export function Paywall({ reason }: Props): ReactNode {
   const navigation = useNavigation()
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT
+  const { isShort } = useScreenSize()
 
   return (
     <Screen>
@@ -31,7 +32,7 @@ export function Paywall({ reason }: Props): ReactNode {
           <IconButton label="Close" icon={X} onPress={() => navigation.goBack()} />
         </View>
         <ScreenContent>
-          <BinGroupDrawing height={isShortScreen ? 64 : 140} />
+          <BinGroupDrawing height={isShort ? 64 : 140} />
           <View style={styles.heading}>
             <AppText variant="overline" align="center">
               Binstead Pro

@@ -8,6 +8,7 @@ import { PressableScale } from '@/components/ui/PressableScale'
 import { Tones } from '@/constants/colors'
 import { Radius, Size, Spacing } from '@/constants/layout'
 import { useSyncStatus } from '@/hooks/useSyncStatus'
+import { useFarmStore } from '@/store/useFarmStore'
 
 import { FailureBanner } from './FailureBanner'
 
@@ -15,11 +16,13 @@ import { FailureBanner } from './FailureBanner'
 export function SyncBanner({ farmId }: { farmId?: string }): ReactNode {
   const navigation = useNavigation()
   const { isInterrupted, description, failedItems } = useSyncStatus(farmId)
+  // Until the farms have been listed once, the Farm list shows the error with Retry.
+  const hasFarmList = useFarmStore((state) => state.farmIds !== null)
   const [firstFailedItem] = failedItems
 
   return (
     <>
-      {isInterrupted && (
+      {isInterrupted && hasFarmList && (
         <PressableScale
           hitSlop={6}
           onPress={() => navigation.navigate('SyncQueue')}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 
-import { ListRow } from '@/components/ui/ListRow'
+import { FigureRow } from '@/components/ui/FigureRow'
 import type { Truckload } from '@/domain/types'
 import { describeLoad, describeLoadDetails, formatEntryMoisture } from '@/utils/describeLoad'
 import { formatTime } from '@/utils/formatDate'
@@ -13,7 +13,7 @@ export function LoadRow({ load }: { load: Truckload }): ReactNode {
   const navigation = useNavigation()
 
   return (
-    <ListRow
+    <FigureRow
       title={describeLoad(load)}
       subtitle={describeLoadDetails(load, formatTime(load.occurredAt), formatEntryMoisture(load))}
       leading={<LoadIcon load={load} />}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 
+import { FigureRow } from '@/components/ui/FigureRow'
 import { ListCard } from '@/components/ui/ListCard'
-import { ListRow } from '@/components/ui/ListRow'
 import type { Truckload } from '@/domain/types'
 import { useNow } from '@/hooks/useNow'
 import { describeLoad, describeLoadDetails } from '@/utils/describeLoad'
@@ -15,7 +15,7 @@ export function LoadSummaryCard({ load }: { load: Truckload }): ReactNode {
 
   return (
     <ListCard>
-      <ListRow
+      <FigureRow
         title={describeLoad(load)}
         subtitle={describeLoadDetails(load, formatDayAndTime(load.occurredAt, now))}
         leading={<LoadIcon load={load} />}

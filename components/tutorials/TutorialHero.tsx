@@ -9,11 +9,13 @@ import { HeroCard } from '@/components/ui/HeroCard'
 import { Colors } from '@/constants/colors'
 import { Spacing } from '@/constants/layout'
 import type { Tutorial } from '@/domain/types'
+import { useScreenSize } from '@/hooks/useScreenSize'
 import { formatCount } from '@/utils/formatText'
 
 type Props = { tutorials: Tutorial[]; onStart: () => void }
 
 export function TutorialHero({ tutorials, onStart }: Props): ReactNode {
+  const { isNarrow } = useScreenSize()
   const totalSeconds = tutorials.reduce((sum, tutorial) => sum + tutorial.durationSec, 0)
 
   return (
@@ -27,7 +29,7 @@ export function TutorialHero({ tutorials, onStart }: Props): ReactNode {
             Learn Binstead{'\n'}in {formatCount(Math.ceil(totalSeconds / 60), 'minute')}
           </AppText>
         </View>
-        <BinGroupDrawing height={64} />
+        <BinGroupDrawing height={isNarrow ? 48 : 64} />
       </View>
       <Button label="Start watching" variant="lime" icon={Play} isCompact onPress={onStart} />
     </HeroCard>

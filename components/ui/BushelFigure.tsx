@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 
 import { Colors } from '@/constants/colors'
+import { useScreenSize } from '@/hooks/useScreenSize'
 import { formatNumber } from '@/utils/formatNumber'
 
 import { AppText } from './AppText'
@@ -17,7 +18,8 @@ export function BushelFigure({
   isOnHero?: boolean
 }): ReactNode {
   const figure = bushels === undefined ? '—' : formatNumber(bushels)
-  const fitsHeroSize = isOnHero && figure.length <= MAX_HERO_CHARACTER_COUNT
+  const { isNarrow } = useScreenSize()
+  const fitsHeroSize = isOnHero && !isNarrow && figure.length <= MAX_HERO_CHARACTER_COUNT
 
   return (
     <AppText

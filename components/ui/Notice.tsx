@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { Tones, type Tone } from '@/constants/colors'
 import { Spacing } from '@/constants/layout'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 
 import { AppText } from './AppText'
 import { Card } from './Card'
@@ -19,9 +20,11 @@ type Props = {
 }
 
 export function Notice({ tone, icon, title, message, children }: Props): ReactNode {
+  useAnnouncement(title)
+
   return (
     <Card tone={tone}>
-      <View accessible role="alert" aria-live="polite" style={styles.summary}>
+      <View accessible role="alert" style={styles.summary}>
         <IconTile icon={icon} tone={tone} />
         <View style={styles.text}>
           <AppText variant="row" color={Tones[tone].text}>

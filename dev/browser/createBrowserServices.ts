@@ -26,5 +26,9 @@ export function createBrowserServices(): Omit<Services, 'settings' | 'billing'> 
   // A phone draws no focus ring inside a field, and selects no text during a drag.
   const previewStyle = 'input, textarea { outline: none } body { user-select: none }'
   document.head.insertAdjacentHTML('beforeend', `<style>${previewStyle}</style>`)
+  // React Native's name for this method.
+  Object.assign(HTMLInputElement.prototype, {
+    setSelection: HTMLInputElement.prototype.setSelectionRange,
+  })
   return { tokenStorage, fileSharing, DatePicker: BrowserDatePicker }
 }

@@ -21,7 +21,11 @@ export function IosDatePicker({
   const insets = useSafeAreaInsets()
 
   return (
-    <View aria-modal style={[StyleSheet.absoluteFill, styles.backdrop]}>
+    <View
+      accessibilityViewIsModal
+      onAccessibilityEscape={onCancel}
+      style={[StyleSheet.absoluteFill, styles.backdrop]}
+    >
       <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
         <View style={styles.header}>
           <Button title="Cancel" color={Colors.textSecondary} onPress={onCancel} />

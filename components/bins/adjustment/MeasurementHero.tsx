@@ -12,7 +12,7 @@ function compareWithBook(bookBu: number, measuredBu = bookBu): string {
   const differenceBu = subtractDecimals(measuredBu, bookBu)
   if (differenceBu === 0) return `The book says ${formatBushels(bookBu)}`
   const comparison = differenceBu > 0 ? 'more' : 'less'
-  return `${formatBushels(Math.abs(differenceBu))} ${comparison} than the book's ${formatBushels(bookBu)}`
+  return `${formatBushels(Math.abs(differenceBu))} ${comparison} than the ${formatBushels(bookBu)} on the book`
 }
 
 type Props = { bin: Bin; measuredBin: Bin | undefined; measurement: Measurement | undefined }

@@ -51,5 +51,5 @@ export function BinActions({ bin }: { bin: Bin }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: Spacing.xs },
+  button: { flexGrow: 1, flexShrink: 1, gap: Spacing.xs, paddingHorizontal: Spacing.xs },
 })

@@ -23,6 +23,8 @@ import { BinActions } from './BinActions'
 import { BinHero } from './BinHero'
 import { RecentEntries } from './RecentEntries'
 
+const MAX_LARGE_TITLE_LENGTH = 12
+
 export function BinDetail({ bin, onClose }: { bin: Bin; onClose: () => void }): ReactNode {
   const navigation = useNavigation()
   const { permissions, grainTypes } = useFarm()
@@ -32,7 +34,11 @@ export function BinDetail({ bin, onClose }: { bin: Bin; onClose: () => void }): 
     <>
       <View>
         <View style={styles.titleRow}>
-          <AppText role="heading" variant="largeFigure" style={styles.title}>
+          <AppText
+            role="heading"
+            variant={bin.name.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'largeFigure'}
+            style={styles.title}
+          >
             {bin.name}
           </AppText>
           {canEdit(permissions) && (

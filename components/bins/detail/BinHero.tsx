@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '@/components/ui/AppText'
 import { BushelFigure } from '@/components/ui/BushelFigure'
@@ -8,10 +8,11 @@ import { FillBar } from '@/components/ui/FillBar'
 import { HeroCard } from '@/components/ui/HeroCard'
 import { HeroFacts } from '@/components/ui/HeroFacts'
 import { Colors } from '@/constants/colors'
-import { Radius, SHORT_SCREEN_HEIGHT, Spacing } from '@/constants/layout'
+import { Radius, Spacing } from '@/constants/layout'
 import { getAvailableBu, getFillFraction, getFillPct } from '@/domain/bins'
 import type { Bin } from '@/domain/types'
 import { useFarm } from '@/hooks/useFarm'
+import { useScreenSize } from '@/hooks/useScreenSize'
 import { describeContents } from '@/utils/describeBin'
 import { formatBushels, formatMoisture, formatTestWeight } from '@/utils/formatNumber'
 import { getGrainColor } from '@/utils/grainColor'
@@ -22,12 +23,12 @@ const NO_VALUE = '—'
 
 export function BinHero({ bin }: { bin: Bin }): ReactNode {
   const { grainTypes } = useFarm()
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT
+  const { isNarrow } = useScreenSize()
 
   return (
     <HeroCard>
       <View style={styles.summary}>
-        <BinLevelDrawing bin={bin} height={isShortScreen ? 100 : 148} />
+        <BinLevelDrawing bin={bin} height={isNarrow ? 88 : 148} />
         <View style={styles.amount}>
           <View style={styles.grainPill}>
             <ColorDot color={getGrainColor(bin.grainType, grainTypes)} />

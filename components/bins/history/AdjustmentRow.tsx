@@ -3,8 +3,8 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import type { ReactNode } from 'react'
 
 import { PendingBadge } from '@/components/sync/PendingBadge'
+import { FigureRow } from '@/components/ui/FigureRow'
 import { IconTile } from '@/components/ui/IconTile'
-import { ListRow } from '@/components/ui/ListRow'
 import { RowFigure } from '@/components/ui/RowFigure'
 import type { Adjustment } from '@/domain/types'
 import { formatEntryMoisture } from '@/utils/describeLoad'
@@ -29,7 +29,7 @@ export function AdjustmentRow({
   const setsAmount = kind === 'setStock'
 
   return (
-    <ListRow
+    <FigureRow
       title={joinDetails([getTitle(adjustment), setsAmount && moisture])}
       subtitle={joinDetails([
         formatDayAndTime(adjustment.occurredAt, now),

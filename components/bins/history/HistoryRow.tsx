@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 
 import { LoadFigure } from '@/components/truckloads/LoadFigure'
 import { LoadIcon } from '@/components/truckloads/LoadIcon'
-import { ListRow } from '@/components/ui/ListRow'
+import { FigureRow } from '@/components/ui/FigureRow'
 import { isTruckload } from '@/domain/entries'
 import type { LedgerEntry } from '@/domain/types'
 import { describeLoadAtBin, describeLoadDetails, formatEntryMoisture } from '@/utils/describeLoad'
@@ -18,7 +18,7 @@ export function HistoryRow({ entry, now }: { entry: LedgerEntry; now: Date }): R
   if (!isTruckload(entry)) return <AdjustmentRow adjustment={entry} now={now} />
 
   return (
-    <ListRow
+    <FigureRow
       title={joinDetails([describeLoadAtBin(entry), formatEntryMoisture(entry)])}
       subtitle={describeLoadDetails(entry, formatDayAndTime(entry.occurredAt, now))}
       leading={<LoadIcon load={entry} />}

@@ -14,6 +14,11 @@ type Props = { form: LoadFormApi; values: LoadFormValues; hasGrainField: boolean
 
 export function DetailFields({ form, values, hasGrainField }: Props): ReactNode {
   const { control } = form
+  // A chosen day and time need the full width.
+  const hasTime = values.occurredAt !== null
+  const whenField = (
+    <WhenField value={values.occurredAt} onChange={(time) => changeLoadTime(form, time)} />
+  )
 
   return (
     <>
@@ -35,8 +40,9 @@ export function DetailFields({ form, values, hasGrainField }: Props): ReactNode 
           autoCapitalize="characters"
           autoCorrect={false}
         />
-        <WhenField value={values.occurredAt} onChange={(time) => changeLoadTime(form, time)} />
+        {!hasTime && whenField}
       </Columns>
+      {hasTime && whenField}
     </>
   )
 }

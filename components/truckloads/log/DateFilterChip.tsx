@@ -1,4 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay'
+import { max } from 'date-fns/max'
 import { subDays } from 'date-fns/subDays'
 import Calendar from 'lucide-react-native/icons/calendar'
 import type { ReactNode } from 'react'
@@ -18,43 +19,49 @@ function getPresets(now: Date): { label: string; range: TimeRange }[] {
   ]
 }
 
-function formatRange({ from, to }: TimeRange, now: Date): string {
-  const firstDay = from ?? now
-  const lastDay = to ? subDays(to, 1) : now
+function formatDays(firstDay: Date | undefined, lastDay: Date, now: Date): string {
+  if (!firstDay) return `Up to ${formatDay(lastDay, now)}`
   if (isSameDay(firstDay, lastDay)) return formatDay(firstDay, now)
   return `${formatDay(firstDay, now)} – ${formatDay(lastDay, now)}`
 }
 
 type Props = { range: TimeRange; onChange: (range: TimeRange) => void }
 
-export function DateFilterChip({ range, onChange }: Props): ReactNode {
+export function DateFilterChip({ range: { from, to }, onChange }: Props): ReactNode {
   const now = useNow()
   const presets = getPresets(now)
-  const selectedPreset = presets.find(
-    (preset) => preset.range.from === range.from && preset.range.to === range.to,
-  )
-  const label = selectedPreset?.label ?? formatRange(range, now)
+  const selectedPreset = presets.find(({ range }) => range.from === from && range.to === to)
+  const firstDay = from ? new Date(from) : undefined
+  const lastDay = to ? subDays(to, 1) : now
+  const label = selectedPreset?.label ?? formatDays(firstDay, lastDay, now)
+  const request = { mode: 'date', maximumDate: now } as const
 
-  async function pickRange(): Promise<void> {
-    const request = { mode: 'date', value: now, maximumDate: now } as const
-    const firstDay = await pickDate({ ...request, title: 'First day' })
-    if (!firstDay) return
-    const lastDay = await pickDate({ ...request, title: 'Last day', minimumDate: firstDay })
-    if (lastDay) onChange(createDayRange(firstDay, lastDay))
+  async function pickFirstDay(): Promise<void> {
+    const day = await pickDate({ ...request, title: 'First day', value: firstDay ?? lastDay })
+    if (day) onChange(createDayRange(day, max([day, lastDay])))
+  }
+
+  async function pickLastDay(): Promise<void> {
+    const day = await pickDate({
+      ...request,
+      title: 'Last day',
+      value: lastDay,
+      minimumDate: firstDay,
+    })
+    if (day) onChange({ from, to: createDayRange(day, day).to })
   }
 
   function openMenu(): void {
-    const options = presets.map((preset) => ({
+    const presetOptions = presets.map((preset) => ({
       label: preset.label,
       isSelected: preset === selectedPreset,
       onSelect: () => onChange(preset.range),
     }))
-    const customOption = {
-      label: 'Choose dates…',
-      isSelected: !selectedPreset,
-      onSelect: pickRange,
-    }
-    showMenu({ title: 'Dates', options: [...options, customOption] })
+    const dayOptions = [
+      { label: 'Choose the first day…', onSelect: pickFirstDay },
+      { label: 'Choose the last day…', onSelect: pickLastDay },
+    ]
+    showMenu({ title: 'Dates', options: [...presetOptions, ...dayOptions] })
   }
 
   return (
@@ -62,7 +69,7 @@ export function DateFilterChip({ range, onChange }: Props): ReactNode {
       label={label}
       accessibleName={`Dates: ${label}`}
       icon={Calendar}
-      isSelected={range.from !== undefined}
+      isSelected={to !== undefined}
       onPress={openMenu}
     />
   )

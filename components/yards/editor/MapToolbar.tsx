@@ -43,7 +43,7 @@ export function MapToolbar({ yardId, selection, onRotate, onDuplicate }: Props):
       )}
       {isSelectMode && (
         <View style={[styles.panel, styles.note]}>
-          <AppText variant="control" aria-live="polite" style={styles.prompt}>
+          <AppText variant="control" accessibilityLiveRegion="polite" style={styles.prompt}>
             Tap anything to select it
           </AppText>
         </View>

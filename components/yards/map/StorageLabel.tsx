@@ -33,7 +33,8 @@ export function StorageLabel({ element, bin, scale }: Props): ReactNode {
   const nameFontSize = clamp(9 + size * 0.09, MIN_MAP_FONT_SIZE, 22)
   const detailFontSize = clamp(nameFontSize * 0.78, MIN_MAP_FONT_SIZE, 16)
   const nameWidth = isRoundKind(element.kind) ? width * ROUND_TEXT_FRACTION : width * 0.9
-  const maxLength = Math.max(1, getMaxCharacterCount(nameWidth, nameFontSize))
+  const characterCount = getMaxCharacterCount(nameWidth, nameFontSize)
+  const maxLength = Math.max(1, characterCount)
 
   return (
     <RotatedLayer degrees={-element.rotation}>

@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSharedValue } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Colors } from '@/constants/colors'
-import { Radius, Shadows, SHORT_SCREEN_HEIGHT, Spacing } from '@/constants/layout'
+import { Radius, Shadows, Spacing } from '@/constants/layout'
 import type { ElementKind } from '@/domain/types'
+import { useScreenSize } from '@/hooks/useScreenSize'
 import type { ElementCreation } from '@/hooks/yards/useElementCreation'
 import type { ElementSelection } from '@/hooks/yards/useElementSelection'
 import type { MapCamera } from '@/hooks/yards/useMapCamera'
@@ -36,8 +37,8 @@ type Props = {
 
 export function Palette({ camera, mapDrag, selection, creation, isYardEmpty }: Props): ReactNode {
   const insets = useSafeAreaInsets()
-  const { height } = useWindowDimensions()
-  const [isExpanded, setIsExpanded] = useState(isYardEmpty || height >= SHORT_SCREEN_HEIGHT)
+  const { isShort } = useScreenSize()
+  const [isExpanded, setIsExpanded] = useState(isYardEmpty || !isShort)
   const [paletteTop, setPaletteTop] = useState(height)
   const preview = useSharedValue<PaletteDrag | null>(null)
   const gestureOptions = { camera, mapDrag, preview, paletteTop, onDrop: creation.addElementAt }

@@ -47,7 +47,7 @@ test('bins and the calculator', async ({ page, tour }) => {
   await tour.tapButtons('More bin actions', 'Measure the bin')
   await getByRole(page, 'radio', 'Peaked').tap()
   await tour.fillFields({ 'Eave down to the grain': '10', 'Height of the peak': '4' })
-  await tour.captureScreen('18-measure', 'than the book')
+  await tour.captureScreen('18-measure', 'on the book')
   await tour.discardForm()
   await tour.tapButtons('More bin actions', 'Notes and test weight')
   await tour.captureScreen('19-notes', 'Turns scale weights')

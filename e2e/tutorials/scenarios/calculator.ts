@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test'
 
 import { getButton, getByRole, getField, getText } from '../../support/app'
-import { openDemoFarm } from '../openDemoFarm'
+import { openDemoFarmAs } from '../../support/demoFarm'
 import { recordTutorial } from '../recorder/recordTutorial'
 
 recordTutorial('calculator', async (page, recorder) => {
   const intakeField = getField(page, 'What if I bring in')
-  await openDemoFarm(page)
+  await openDemoFarmAs(page, 'owner')
 
   await recorder.showCaption('Will the crop fit? With Binstead Pro, open the Calculator.')
   await recorder.tapControl(getButton(page, 'Calculator'))

@@ -1,13 +1,13 @@
 import { expect } from '@playwright/test'
 
 import { getButton, getByRole, getField, getText } from '../../support/app'
+import { openDemoFarmAs } from '../../support/demoFarm'
 import { getCenter, offsetPoint } from '../../support/touch'
-import { openDemoFarm } from '../openDemoFarm'
 import { recordTutorial } from '../recorder/recordTutorial'
 
 recordTutorial('logging-loads', async (page, recorder) => {
   const loadRow = getButton(page, /into Bin 7.*931/)
-  await openDemoFarm(page)
+  await openDemoFarmAs(page, 'owner')
 
   await recorder.showCaption('With Binstead Pro, tap New load and pick the bin.')
   await recorder.tapControl(getButton(page, 'New load'))

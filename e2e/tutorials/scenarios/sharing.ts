@@ -2,13 +2,13 @@ import { expect } from '@playwright/test'
 
 import { signInAccount } from '../../support/api'
 import { getButton, getByRole, getField, openApp } from '../../support/app'
-import { openDemoFarm } from '../openDemoFarm'
+import { openDemoFarmAs } from '../../support/demoFarm'
 import { recordTutorial } from '../recorder/recordTutorial'
 
 recordTutorial('sharing', async (page, recorder) => {
   const invitee = await signInAccount('alex@example.com')
   await invitee.api.patch('/me', { displayName: 'Alex' })
-  await openDemoFarm(page)
+  await openDemoFarmAs(page, 'owner')
 
   await recorder.showCaption('To add your crew, open Members and invite them.')
   await recorder.tapControl(getButton(page, 'Members'))
