@@ -7,6 +7,11 @@ const EXPORT_TIMEOUT_MS = 120_000
 
 export type ExportKind = 'truckloads' | 'inventory'
 
+export async function fetchLoad(loadId: string): Promise<Schemas['Truckload']> {
+  const response = await apiClient.get<Schemas['Truckload']>(`/truckloads/${loadId}`)
+  return response.data
+}
+
 export async function fetchLoadPage(
   farmId: string,
   filter: LoadFilter,

@@ -47,7 +47,7 @@ export function getNextBinName(bins: Bin[], baseName = 'Bin 0'): string {
     .filter((parts) => parts.prefix === prefix)
     .map((parts) => parts.number)
   const suffix = String(Math.max(baseNumber, ...usedNumbers) + 1)
-  return prefix.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix
+  return [...prefix].slice(0, MAX_NAME_LENGTH - suffix.length).join('') + suffix
 }
 
 function splitBinName(name: string): { prefix: string; number: number } {

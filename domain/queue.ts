@@ -1,4 +1,3 @@
-import { findDependents } from './mutations/dependencies'
 import type { Mutation } from './mutations/types'
 import type { Rejection } from './rejection'
 import type { Snapshot } from './types'
@@ -57,31 +56,6 @@ export function removeMutations(items: QueueItem[], mutations: Mutation[]): Queu
 
 export function replaceItem(items: QueueItem[], replacement: QueueItem): QueueItem[] {
   return items.map((item) => (item.mutation.id === replacement.mutation.id ? replacement : item))
-}
-
-export function failMutation(
-  items: QueueItem[],
-  mutation: Mutation,
-  rejection: Rejection,
-): QueueItem[] {
-  // After these two rejections the entity exists, so what refers to it can still be saved.
-  const entityExists = rejection.reason === 'duplicateId' || rejection.reason === 'duplicateName'
-  const pendingMutations = getPendingItems(items).map((item) => item.mutation)
-  const dependents = entityExists ? [] : findDependents(mutation, pendingMutations)
-  const failedItem: FailedItem = { status: 'failed', mutation, rejection, dependents }
-  return replaceItem(removeMutations(items, dependents), failedItem)
-}
-
-/** Queues `mutations` instead of a failed one, at the end and followed by its dependents. */
-export function requeueFailedItem(
-  items: QueueItem[],
-  failedMutationId: string,
-  mutations: Mutation[],
-): QueueItem[] {
-  const failedItem = findFailedItem(items, failedMutationId)
-  if (!failedItem) return items
-  const remainingItems = removeMutations(items, [failedItem.mutation])
-  return appendMutations(remainingItems, [...mutations, ...failedItem.dependents])
 }
 
 /** The accepted mutations that a cached snapshot includes, or whose farm is gone. */

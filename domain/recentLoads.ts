@@ -1,4 +1,5 @@
-import { isTruckload, sortByOccurrence } from './entries'
+import { findById } from './collections'
+import { isTruckload } from './entries'
 import type { Direction, FarmState, Truckload } from './types'
 
 const LAST_LOAD_LIFETIME_MS = 12 * 60 * 60 * 1000
@@ -10,12 +11,18 @@ function getHauledLoads({ recentEntries }: FarmState): Truckload[] {
     .filter((load) => load.status === 'active' && load.transferId === null)
 }
 
-/** The latest load that the user logged in the last 12 hours, at a bin that still exists. */
+/** The latest load that the user hauled in the last 12 hours, at a bin that still exists. */
 export function findLastLoad(state: FarmState, userId: string, now: Date): Truckload | undefined {
-  const ownLoads = getHauledLoads(state)
-    .filter((load) => load.loggedBy === userId)
-    .filter((load) => now.getTime() - Date.parse(load.createdAt) < LAST_LOAD_LIFETIME_MS)
-  return sortByOccurrence(ownLoads).find((load) => state.bins.some(({ id }) => id === load.binId))
+  // A correction is logged by whoever made it, but it is still the other member's load.
+  const foreignLoadIds = state.recentEntries
+    .filter(isTruckload)
+    .filter((load) => load.loggedBy !== userId)
+    .flatMap((load) => [load.id, load.replacedById])
+  return getHauledLoads(state)
+    .filter((load) => !foreignLoadIds.includes(load.id))
+    .filter((load) => now.getTime() - Date.parse(load.occurredAt) < LAST_LOAD_LIFETIME_MS)
+    .sort((first, second) => Date.parse(second.occurredAt) - Date.parse(first.occurredAt))
+    .find((load) => findById(state.bins, load.binId))
 }
 
 /** The fields that recent in-loads came from, or the buyers that out-loads went to. */

@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test'
 import { addBin, addMember, createFarm, fetchSnapshot, logLoad } from './support/api'
 import { blockApi, getButton, getField, getText, openFarm } from './support/app'
 import { getRow, openFirstBin, saveNewLoad } from './support/farmScreens'
+import { expectSavedElements, openLayout } from './support/layout'
 
 async function fetchAmounts(farm) {
   const { bins } = await fetchSnapshot(farm)
@@ -79,4 +80,32 @@ test('a queued move that fails changes neither bin', async ({ page, context }) =
 
   await expect(getText(page, 'Move not saved: bin would overflow')).toBeVisible()
   expect(await fetchAmounts(farm)).toEqual({ 'Bin 1': 1000, 'Bin 2': 9500 })
+})
+
+test('a load outlives the discarded setup of its bin', async ({ page, context }) => {
+  const farm = await createFarm()
+  await openLayout(page, farm)
+  await getButton(page, 'Add round bin').tap()
+  await expectSavedElements(farm, [{ kind: 'roundBin' }])
+  const [element] = (await fetchSnapshot(farm)).layoutElements
+  await context.setOffline(true)
+  await getButton(page, 'Round bin, Set up').tap()
+  await getField(page, 'Diameter').fill('30')
+  await getField(page, 'Eave height').fill('20')
+  await getButton(page, 'Save bin').tap()
+  await getButton(page, 'Fit to yard').waitFor()
+  await getButton(page, 'Back').tap()
+  await saveNewLoad(page, '900', 'Wheat')
+  await addBin(farm, { layoutElementId: element.id })
+  await context.setOffline(false)
+
+  await getRow(page, /^Change not saved/).tap()
+  await getButton(page, 'Discard').tap()
+  await getButton(page, 'Discard it').tap()
+  await getButton(page, 'Edit').tap()
+  await getRow(page, /^Which bin/).tap()
+  await getRow(page, /^Bin 1/).tap()
+  await getButton(page, 'Save load').tap()
+
+  await expect.poll(() => fetchAmounts(farm)).toEqual({ 'Bin 1': 900 })
 })

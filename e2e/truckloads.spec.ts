@@ -154,3 +154,22 @@ test('scrolling the log reaches a load older than the cache', async ({ page }) =
     expect(await getText(page, '#oldest').count()).toBe(1)
   }).toPass({ intervals: [100] })
 })
+
+test('a form shows no error between its save and its closing', async ({ page }) => {
+  const farm = await createFarm()
+  await addBin(farm, { currentBu: 1000 })
+  await openFarm(page, farm)
+  const shownTexts = await page.evaluateHandle(() => {
+    const texts = []
+    new MutationObserver(() => texts.push(document.body.textContent)).observe(document.body, {
+      childList: true,
+      subtree: true,
+    })
+    return texts
+  })
+
+  await saveNewLoad(page, '900')
+
+  await expect(getText(page, 'Load saved')).toBeVisible()
+  expect((await shownTexts.jsonValue()).join()).not.toContain('Already saved')
+})

@@ -1,11 +1,17 @@
 import { useNavigation } from '@react-navigation/native'
 
-import type { Mutation } from '@/domain/mutations/types'
+import { canEdit } from '@/domain/permissions'
+import type { FailedItem } from '@/domain/queue'
 
-/** Returns the function that opens a failed mutation in its form, or null if it has no form. */
-export function useFailedMutationEditor(mutation: Mutation): (() => void) | null {
+import { useCachedFarm } from './useCachedFarms'
+
+/** Returns the function that opens a failed mutation in its form, or null if it cannot be edited. */
+export function useFailedMutationEditor({ mutation, dependents }: FailedItem): (() => void) | null {
   const navigation = useNavigation()
   const params = { farmId: mutation.farmId, failedMutationId: mutation.id }
+  const state = useCachedFarm(mutation.farmId)
+  // A held correction would overwrite the edit.
+  if (!state || !canEdit(state.permissions) || dependents.length > 0) return null
 
   switch (mutation.type) {
     case 'createLoad':

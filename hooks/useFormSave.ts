@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
-import { useRef } from 'react'
+import { useContext, useRef } from 'react'
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form'
 
 import { confirmAction } from '@/store/useDialogStore'
@@ -7,6 +7,7 @@ import { playSaveHaptic } from '@/utils/haptics'
 import { showErrorToast } from '@/utils/toast'
 
 import { useAction } from './useAction'
+import { FarmFreezeContext } from './useFarm'
 
 export type FormSubmission = { submitForm: () => void; isSaving: boolean }
 
@@ -26,23 +27,31 @@ export function useFormSave<Input extends FieldValues, Output>(
 ): FormSubmission {
   const navigation = useNavigation()
   const { isDirty } = useFormState({ control: form.control })
+  const setIsFarmFrozen = useContext(FarmFreezeContext)
   const isSaved = useRef(false)
 
   usePreventRemove(isDirty, async ({ data }) => {
     if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action)
   })
 
+  function handleError(error: unknown): void {
+    setIsFarmFrozen?.(false)
+    showErrorToast(error)
+  }
+
   const saveOnce = useAction(
     async (values: Output) => {
       // Save can still be tapped while the screen slides away.
       if (isSaved.current) return
+      // Otherwise the closing form would preview its change on top of the saved one.
+      setIsFarmFrozen?.(true)
       await save(values)
       isSaved.current = true
       playSaveHaptic()
       if (onSaved) onSaved()
       else navigation.goBack()
     },
-    { onError: showErrorToast },
+    { onError: handleError },
   )
 
   return { submitForm: () => void form.handleSubmit(saveOnce.run)(), isSaving: saveOnce.isRunning }

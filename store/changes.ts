@@ -1,13 +1,12 @@
 import { randomUUID } from 'expo-crypto'
 
+import { discardFailedItem, requeueFailedItem } from '@/domain/failedMutations'
 import { applyMutation, applyPendingMutations } from '@/domain/mutations/applyMutation'
 import type { Change, Mutation } from '@/domain/mutations/types'
 import {
   appendMutations,
   findFailedItem,
   getUnappliedMutations,
-  removeMutations,
-  requeueFailedItem,
   type QueueItem,
 } from '@/domain/queue'
 import { throwRejection, tryRule, type RuleResult } from '@/domain/rejection'
@@ -74,6 +73,7 @@ export async function retryFailedMutation(mutation: Mutation): Promise<void> {
   void syncChanges()
 }
 
-export function discardFailedMutation(mutation: Mutation): Promise<void> {
-  return updateQueue((items) => removeMutations(items, [mutation]))
+export async function discardFailedMutation(mutation: Mutation): Promise<void> {
+  await updateQueue((items) => discardFailedItem(items, mutation))
+  void syncChanges()
 }

@@ -1,12 +1,18 @@
 import { create } from 'zustand'
 
-import type { WeightUnit } from '@/domain/types'
+import type { LoadAmount } from '@/domain/loadAmount'
+import type { Truckload, WeightUnit } from '@/domain/types'
 import { showErrorToast } from '@/utils/toast'
 
 import { getUserKey, readCachedJson, writeJson } from './storage'
 import { requireUser } from './useSessionStore'
 
-type Preferences = { lastFarmId: string | null; weightUnit: WeightUnit }
+type Preferences = {
+  lastFarmId: string | null
+  weightUnit: WeightUnit
+  /** The whole amount of the last split load, with the id of its second part. */
+  lastSplit?: LoadAmount & Pick<Truckload, 'id' | 'bushels'>
+}
 
 const DEFAULT_PREFERENCES: Preferences = { lastFarmId: null, weightUnit: 'lb' }
 

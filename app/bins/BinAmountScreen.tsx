@@ -43,7 +43,7 @@ export function BinAmountScreen({ route }: ScreenProps<'BinAmount'>): ReactNode 
 
   const form = useForm({
     resolver: zodResolver(amountSchema),
-    defaultValues: createAmountValues(draft),
+    defaultValues: createAmountValues(draft, failedBody !== undefined),
   })
   const stock = amountSchema.safeParse(useFormValues(form)).data
   const preview = useChangePreview(stock, createChanges)
@@ -64,9 +64,11 @@ export function BinAmountScreen({ route }: ScreenProps<'BinAmount'>): ReactNode 
         <NumberField
           control={form.control}
           name="currentBu"
-          label={isBeforeLoad ? 'Amount before this load' : 'Amount in the bin'}
+          label={isBeforeLoad ? 'Amount without this load' : 'Amount in the bin'}
           unit="bu"
-          hint={isBeforeLoad ? 'Leave this load out. You save it next.' : undefined}
+          hint={
+            isBeforeLoad ? 'Count every other load, but not this one. You save it next.' : undefined
+          }
           isInvalid={preview.rejection !== undefined}
           autoFocus={!failedBody}
         />

@@ -69,3 +69,20 @@ test('a capacity below the stock is refused', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/less than the 8,000 bu in this bin/)
 })
+
+test('a change of unit converts the saved dimensions', async () => {
+  await openBinEditForm()
+
+  await pressControl('radio', 'Metres')
+
+  expect(screen.getByLabelText('Diameter')).toHaveDisplayValue('9.144')
+})
+
+test('a change of unit keeps a typed dimension', async () => {
+  await openBinEditForm()
+  await fillField('Diameter', '10')
+
+  await pressControl('radio', 'Metres')
+
+  expect(screen.getByLabelText('Diameter')).toHaveDisplayValue('10')
+})

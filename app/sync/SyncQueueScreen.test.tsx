@@ -8,18 +8,20 @@ import {
   createMutation,
   createSnapshot,
 } from '@/testing/factories'
+import { createVoidChange } from '@/testing/ledgerChanges'
+import { createReply, mockApi } from '@/testing/mockApi'
 import { fillField, pressButton, renderApp } from '@/testing/renderApp'
 import { getQueuedMutations } from '@/testing/session'
 
-async function openFailedList(change, reason, snapshots = [createSnapshot()]) {
-  const rejection = { reason, message: reason }
+async function openFailedList(change, reason, { snapshots = [createSnapshot()], ...details } = {}) {
+  const rejection = { reason, message: reason, ...details }
   const queue = [{ status: 'failed', mutation: createMutation(change), rejection, dependents: [] }]
   await renderApp({ snapshots, queue })
   await pressButton(/saved/)
 }
 
 test('a failed load is listed after the user has left its farm', async () => {
-  await openFailedList(createLoadChange(), 'notFound', [])
+  await openFailedList(createLoadChange(), 'notFound', { snapshots: [] })
 
   expect(screen.getByText('1,000 bu wheat into a bin')).toBeOnTheScreen()
 })
@@ -57,9 +59,28 @@ test('an amount that missed a load shows that load before it is saved again', as
   const change = createSetStockChange('entry-1', staleBin, { ...staleBin, currentBu: 950 })
   const recentEntries = [createLoad({ bushels: 500, resultingBu: 1500 })]
   const snapshot = createSnapshot({ bins: [createBin({ currentBu: 1500 })], recentEntries })
-  await openFailedList(change, 'stockChanged', [snapshot])
+  await openFailedList(change, 'stockChanged', { snapshots: [snapshot] })
 
   await pressButton('Edit')
 
   expect(screen.getByText('+500.0 bu')).toBeOnTheScreen()
+})
+
+test('a load that may already be counted is answered in the list', async () => {
+  await openFailedList(createLoadChange(), 'predatesAdjustment')
+
+  await pressButton('Yes, only log it')
+
+  expect(getQueuedMutations()).toMatchObject([{ body: { isIncludedInAdjustment: true } }])
+})
+
+test('a void that a later load blocked names that load', async () => {
+  const laterLoad = createLoad({ id: 'load-2', direction: 'out', bushels: 600 })
+  mockApi.onGet('/truckloads/load-2').reply(() => createReply(laterLoad))
+
+  await openFailedList(createVoidChange(createLoad()), 'insufficientStock', {
+    conflictingLoadId: 'load-2',
+  })
+
+  expect(screen.getByText(/^That load: Wheat out of Bin 1 · 600 bu/)).toBeOnTheScreen()
 })

@@ -128,3 +128,12 @@ test('a viewer cannot void a load', async () => {
 
   expect(screen.queryByRole('button', { name: 'Void' })).toBeNull()
 })
+
+test("a change of unit keeps a saved load's tare", async () => {
+  await openLoad({ grossLb: 41_000, tareLb: 13_600, testWeightLbPerBu: 60, bushels: 456.7 })
+  await pressButton('Correct')
+
+  await pressButton('Use kg')
+
+  expect(screen.getByLabelText('Tare')).toHaveDisplayValue('13600')
+})

@@ -136,3 +136,14 @@ test('leaving a filled form asks first', async () => {
 
   expect(screen.getByRole('heading', { name: 'Discard what you entered?' })).toBeOnTheScreen()
 })
+
+test('a grain that is added from the form is selected', async () => {
+  await openLoadForm()
+  await pressButton('Grain: Choose')
+
+  await pressButton('Add another grain…')
+  await pressControl('radio', 'Flax')
+  await pressButton('Save grain')
+
+  expect(screen.getByRole('button', { name: 'Grain: Flax' })).toBeOnTheScreen()
+})

@@ -52,7 +52,7 @@ export function NewLoadScreen({ route }: ScreenProps<'NewLoad'>): ReactNode {
     <LoadEditor
       title={failedLoad ? 'Edit load' : 'New load'}
       defaultValues={defaultValues}
-      loadIds={[ids.loadId, ids.overflowLoadId]}
+      ids={ids}
       createChanges={(draft) => createLoadChanges(state, ids, draft)}
       failedMutationId={failedMutationId}
       focusesAmount={!isRepeat && !failedLoad}

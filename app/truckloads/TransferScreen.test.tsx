@@ -6,8 +6,8 @@ import { getQueuedMutations } from '@/testing/session'
 
 const WET_CORN_BIN = { currentBu: 1785.7, grainType: 'corn', moisturePct: 20 }
 
-async function enterWholeBinMove(destination = {}) {
-  await openBinAction('Move grain to another bin', [WET_CORN_BIN, destination])
+async function enterWholeBinMove(destination = {}, source = WET_CORN_BIN) {
+  await openBinAction('Move grain to another bin', [source, destination])
   await pressButton(/^Move it to which bin/)
   await pressButton(/^Bin 2/)
   await pressButton(/^Move all/)
@@ -49,4 +49,15 @@ test('a bin with another grain is not offered', async () => {
   await openBinAction('Move grain to another bin', [WET_CORN_BIN, { currentBu: 100 }])
 
   expect(screen.getByRole('heading', { name: 'No bin can take it' })).toBeOnTheScreen()
+})
+
+test("once the source counts a move, the destination's amount cannot be fixed from it", async () => {
+  const countedSource = { ...WET_CORN_BIN, lastSetStockAt: new Date().toISOString() }
+  await enterWholeBinMove({ capacityBu: 1000 }, countedSource)
+  await pressButton('When: Now')
+  await fillField('Date and time', '2026-09-01T08:00')
+
+  await pressButton('Yes, only log it')
+
+  expect(screen.getByRole('button', { name: /^Fix/ })).toHaveTextContent('Fix capacity')
 })

@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form'
 import type { ScreenProps } from '@/app/navigation/routes'
 import { BinSummaryCard } from '@/components/bins/BinSummaryCard'
 import { FormScreen } from '@/components/form/FormScreen'
-import { BlockNotice } from '@/components/truckloads/blocks/BlockNotice'
+import { BlockSection } from '@/components/truckloads/blocks/BlockSection'
 import {
   createTransferValues,
   transferSchema,
@@ -62,12 +62,11 @@ export function TransferScreen({ route }: ScreenProps<'Transfer'>): ReactNode {
         plannedDestination={preview.findBin(values.destinationBinId)}
       />
       <TransferPreview destinationLoadId={ids.destinationLoadId} preview={preview} />
-      {preview.rejection && (
-        <BlockNotice
-          rejection={preview.rejection}
-          onAnswerIncluded={(isIncluded) => form.setValue('isIncludedInAdjustment', isIncluded)}
-        />
-      )}
+      <BlockSection
+        rejection={preview.rejection}
+        values={values}
+        onAnswerIncluded={(isIncluded) => form.setValue('isIncludedInAdjustment', isIncluded)}
+      />
     </FormScreen>
   )
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
-import { openBinDetail, openLoadForm } from '@/testing/farmScreens'
+import { createLoad } from '@/testing/factories'
+import { openBinDetail, openLoadForm, openLoadLog } from '@/testing/farmScreens'
 import { fillField, pressButton, pressControl } from '@/testing/renderApp'
 import { getQueuedMutations } from '@/testing/session'
 
@@ -8,6 +9,19 @@ async function enterOverflowingLoad() {
   await openBinDetail([{ currentBu: 9500 }, {}])
   await pressButton('Load in')
   await fillField('Bushels', '800')
+}
+
+async function saveSplit() {
+  await pressButton('Put the rest in another bin')
+  await pressButton(/^Bin 2/)
+  await pressButton('Save load')
+}
+
+async function enterLoadBeforeCount() {
+  await openLoadForm([{ currentBu: 2000, lastSetStockAt: new Date().toISOString() }])
+  await fillField('Bushels', '800')
+  await pressButton('When: Now')
+  await fillField('Date and time', '2026-09-01T08:00')
 }
 
 test('an overflow disables Save', async () => {
@@ -19,9 +33,7 @@ test('an overflow disables Save', async () => {
 test('the part that does not fit goes to another bin', async () => {
   await enterOverflowingLoad()
 
-  await pressButton('Put the rest in another bin')
-  await pressButton(/^Bin 2/)
-  await pressButton('Save load')
+  await saveSplit()
 
   expect(getQueuedMutations()).toMatchObject([
     { binId: 'bin-1', body: { bushels: 500 } },
@@ -33,7 +45,7 @@ test('a fixed amount is queued before the load, which still counts', async () =>
   await enterOverflowingLoad()
 
   await pressButton('Fix bin amount')
-  await fillField('Amount before this load', '9000')
+  await fillField('Amount without this load', '9000')
   await pressButton('Save amount')
   await pressButton('Save load')
 
@@ -77,12 +89,43 @@ test('a last load above the book amount can empty the bin', async () => {
 })
 
 test('a load that a later count includes leaves the amount unchanged', async () => {
-  await openLoadForm([{ currentBu: 2000, lastSetStockAt: new Date().toISOString() }])
-  await fillField('Bushels', '800')
-  await pressButton('When: Now')
-  await fillField('Date and time', '2026-09-01T08:00')
+  await enterLoadBeforeCount()
 
   await pressButton('Yes, only log it')
 
   expect(screen.getByText(/Bin 1 stays at 2,000 bu/)).toBeOnTheScreen()
+})
+
+test('the answer about a later count can be changed', async () => {
+  await enterLoadBeforeCount()
+  await pressButton('No, count it now')
+
+  await pressButton('Change whether it was counted')
+
+  expect(screen.getByText('Was this already counted?')).toBeOnTheScreen()
+})
+
+test('after a split, a repeat offers the whole load at the second bin', async () => {
+  await enterOverflowingLoad()
+  await saveSplit()
+
+  await pressButton('Close bin')
+  await pressButton('Back')
+
+  expect(screen.getByRole('button', { name: /^Repeat/ })).toHaveTextContent(/Bin 2 · 800 bu/)
+})
+
+test('a late ticket above the book amount is logged again and empties the bin', async () => {
+  const recentEntries = [createLoad({ direction: 'out', bushels: 1000, resultingBu: 0 })]
+  await openLoadLog([{}], { recentEntries })
+  await pressButton(/^Wheat out of/)
+  await pressButton('Correct')
+  await fillField('Bushels', '1012')
+
+  await pressButton('Void it and log it again')
+  await pressButton('Void it')
+  await pressButton('This load emptied the bin')
+  await pressButton('Set the amount')
+
+  expect(screen.getByText('Bin 1 will be empty')).toBeOnTheScreen()
 })

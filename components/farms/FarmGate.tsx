@@ -2,7 +2,7 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native'
 import { useCallback, useState, type ReactNode } from 'react'
 
 import { useCachedFarm } from '@/hooks/useCachedFarms'
-import { FarmContext } from '@/hooks/useFarm'
+import { FarmContext, FarmFreezeContext } from '@/hooks/useFarm'
 import { useSyncStore } from '@/store/useSyncStore'
 
 import { MissingFarmScreen } from './MissingFarmScreen'
@@ -13,8 +13,9 @@ type Props = { farmId: string; children: ReactNode }
 export function FarmGate({ farmId, children }: Props): ReactNode {
   const latestState = useCachedFarm(farmId)
   const [shownState, setShownState] = useState(latestState)
+  const [isFrozen, setIsFrozen] = useState(false)
   // A covered screen catches up when it returns, so a save renders only the screen in front.
-  if (useIsFocused() && shownState !== latestState) setShownState(latestState)
+  if (useIsFocused() && !isFrozen && shownState !== latestState) setShownState(latestState)
 
   useFocusEffect(
     useCallback(() => {
@@ -23,5 +24,9 @@ export function FarmGate({ farmId, children }: Props): ReactNode {
   )
 
   if (!shownState) return <MissingFarmScreen farmId={farmId} />
-  return <FarmContext value={shownState}>{children}</FarmContext>
+  return (
+    <FarmContext value={shownState}>
+      <FarmFreezeContext value={setIsFrozen}>{children}</FarmFreezeContext>
+    </FarmContext>
+  )
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import type { ReactNode } from 'react'
+import { useEffect, useRef, type ReactNode } from 'react'
 import { useController, type FieldValues } from 'react-hook-form'
 
 import { createGrainOptions } from '@/components/grainTypes/createGrainOptions'
@@ -25,16 +25,28 @@ export function GrainField<Input extends FieldValues, Output>({
   const navigation = useNavigation()
   const { farm, grainTypes } = useFarm()
   const { field, fieldState } = useController({ control, name })
+  const grainCountBeforeAdd = useRef<number | null>(null)
 
   function selectGrain(grainName: string): void {
+    grainCountBeforeAdd.current = null
     if (grainName !== field.value) onChange?.()
     field.onChange(grainName)
   }
 
+  function addGrain(): void {
+    grainCountBeforeAdd.current = grainTypes.length
+    navigation.navigate('GrainTypeForm', { farmId: farm.id })
+  }
+
+  useEffect(() => {
+    const addedGrainType = grainTypes[grainCountBeforeAdd.current ?? Infinity]
+    if (addedGrainType) selectGrain(addedGrainType.name)
+  })
+
   function openMenu(): void {
     const addOption = {
       label: 'Add another grain…',
-      onSelect: () => navigation.navigate('GrainTypeForm', { farmId: farm.id }),
+      onSelect: addGrain,
     }
     const options = [...createGrainOptions(grainTypes, selectGrain, field.value), addOption]
     showMenu({ title: 'Grain', options })

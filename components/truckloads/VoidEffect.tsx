@@ -4,11 +4,14 @@ import type { ReactNode } from 'react'
 
 import { Notice } from '@/components/ui/Notice'
 import { findById } from '@/domain/collections'
+import type { RejectionReason } from '@/domain/rejection'
 import type { Bin, Truckload } from '@/domain/types'
 import type { ChangePreview } from '@/hooks/useChangePreview'
 import { useFarm } from '@/hooks/useFarm'
 import { describeRejection } from '@/utils/describeError'
 import { formatBushels } from '@/utils/formatNumber'
+
+const STOCK_REASONS: RejectionReason[] = ['overCapacity', 'insufficientStock', 'grainMismatch']
 
 export function VoidEffect({
   load,
@@ -31,7 +34,9 @@ export function VoidEffect({
 
   if (preview.rejection) {
     const { title, message } = describeRejection(preview.rejection)
-    const advice = preview.rejection.binId ? 'Void or correct the later loads first.' : message
+    const advice = STOCK_REASONS.includes(preview.rejection.reason)
+      ? 'Void or correct the later loads first.'
+      : message
     return (
       <Notice
         tone="danger"

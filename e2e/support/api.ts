@@ -52,9 +52,12 @@ export async function createFarm({ owner = null, name = 'North Place' } = {}) {
 }
 
 /** Adds "Bin 1", "Bin 2" and so on, in rows of five. */
-export async function addBin(farm, { capacityBu = 10_000, currentBu = 0, ...load } = {}) {
+export async function addBin(
+  farm,
+  { capacityBu = 10_000, currentBu = 0, layoutElementId = randomUUID(), ...load } = {},
+) {
   const index = farm.binCount++
-  const bin = { id: randomUUID(), layoutElementId: randomUUID(), name: `Bin ${index + 1}` }
+  const bin = { id: randomUUID(), layoutElementId, name: `Bin ${index + 1}` }
   await farm.owner.api.put(`/layout-elements/${bin.layoutElementId}`, {
     yardId: farm.yardId,
     kind: 'roundBin',

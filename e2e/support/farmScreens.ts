@@ -15,9 +15,10 @@ export async function chooseGrain(page, grainName) {
   await getButton(page, grainName).tap()
 }
 
-/** From Farm home, on a farm whose only bin holds grain. */
-export async function saveNewLoad(page, bushels) {
+/** From Farm home, on a farm with one bin. An empty bin needs `grainName`. */
+export async function saveNewLoad(page, bushels, grainName = null) {
   await getButton(page, 'New load').tap()
   await getField(page, 'Bushels').fill(bushels)
+  if (grainName) await chooseGrain(page, grainName)
   await getButton(page, 'Save load').tap()
 }

@@ -1,7 +1,8 @@
 import { HttpRejectionError } from '@/api/client'
 import { sendMutation } from '@/api/mutations'
+import { failMutation } from '@/domain/failedMutations'
 import {
-  failMutation,
+  findFailedItem,
   getPendingItems,
   removeMutations,
   replaceItem,
@@ -39,7 +40,9 @@ async function recordRejection(item: PendingItem, error: HttpRejectionError): Pr
   }
 
   await updateQueue((items) => failMutation(items, mutation, rejection))
-  showToast('error', describeFailure(mutation, rejection), "It's kept in the Failed list.")
+  if (findFailedItem(useQueueStore.getState().items, mutation.id)) {
+    showToast('error', describeFailure(mutation, rejection), "It's kept in the Failed list.")
+  }
 }
 
 async function pushItem(item: PendingItem, signal: AbortSignal): Promise<void> {

@@ -20,9 +20,13 @@ export const amountSchema = z
     message: 'Choose a grain',
   })
 
-export function createAmountValues(stock: Partial<Stock>): z.input<typeof amountSchema> {
+/** An empty bin starts with an empty field, unless the user had typed its 0. */
+export function createAmountValues(
+  stock: Partial<Stock>,
+  wasTyped: boolean,
+): z.input<typeof amountSchema> {
   return {
-    currentBu: stock.currentBu ? formatFieldValue(stock.currentBu) : '',
+    currentBu: stock.currentBu || wasTyped ? formatFieldValue(stock.currentBu) : '',
     grainType: stock.grainType ?? '',
     moisturePct: formatFieldValue(stock.moisturePct && roundHalfUp(stock.moisturePct, 1)),
   }

@@ -18,7 +18,12 @@ import { SHAPE_LABELS } from '@/utils/describeBin'
 import { formatBushels } from '@/utils/formatNumber'
 import { parseNumber } from '@/utils/parseNumber'
 
-import { createBinSetupSchema, previewCapacity, type BinSetupValues } from './binSetupForm'
+import {
+  changeSetupUnit,
+  createBinSetupSchema,
+  previewCapacity,
+  type BinSetupValues,
+} from './binSetupForm'
 import { CapacityHero } from './CapacityHero'
 import { DimensionFields } from './DimensionFields'
 
@@ -85,7 +90,7 @@ export function BinSetupEditor({
           label="Unit"
           segments={UNIT_SEGMENTS}
           value={values.unit}
-          onChange={(unit) => form.setValue('unit', unit, AS_USER_EDIT)}
+          onChange={(unit) => changeSetupUnit(form, defaultValues, unit)}
         />
         <DimensionFields form={form} values={values} />
         {isRatingRequested || defaultValues.ratedCapacityBu !== '' ? (

@@ -1,6 +1,7 @@
 import type { UseFormReturn } from 'react-hook-form'
 import { z } from 'zod'
 
+import { AS_USER_EDIT } from '@/components/form/createResolver'
 import {
   createNumberSchema,
   createOptionalNumberSchema,
@@ -8,11 +9,15 @@ import {
   nameSchema,
 } from '@/components/form/fieldSchemas'
 import type { BinSetup } from '@/domain/binSetup'
-import { calculateCapacity } from '@/domain/capacity'
+import { calculateCapacity, type Dimension } from '@/domain/capacity'
 import { CAPACITY_RANGE, DIMENSION_RANGES } from '@/domain/limits'
 import { tryRule } from '@/domain/rejection'
+import type { LengthUnit } from '@/domain/types'
+import { convertLength } from '@/domain/units'
 import { formatFieldValue } from '@/utils/formatNumber'
 import { parseNumber } from '@/utils/parseNumber'
+
+const DIMENSIONS: Dimension[] = ['diameter', 'length', 'width', 'eaveHeight', 'coneHeight']
 
 type Choices = Pick<BinSetup, 'shape' | 'unit'>
 
@@ -72,4 +77,25 @@ export function previewCapacity(values: BinSetupValues): number | undefined {
       coneHeight: parseNumber(values.coneHeight),
     }),
   ).value
+}
+
+/** Converts the dimensions that the form opened with. What the user has typed stays as it is. */
+export function changeSetupUnit(
+  form: BinSetupFormApi,
+  initialValues: BinSetupValues,
+  unit: LengthUnit,
+): void {
+  function formatInitialLength(name: Dimension, targetUnit: LengthUnit): string {
+    const length = parseNumber(initialValues[name])
+    return formatFieldValue(
+      length && convertLength(length, initialValues.unit, targetUnit).toNumber(),
+    )
+  }
+
+  const values = form.getValues()
+  const untouchedNames = DIMENSIONS.filter(
+    (name) => values[name] === formatInitialLength(name, values.unit),
+  )
+  for (const name of untouchedNames) form.setValue(name, formatInitialLength(name, unit))
+  form.setValue('unit', unit, AS_USER_EDIT)
 }

@@ -2,7 +2,6 @@ import Clock from 'lucide-react-native/icons/clock'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactNode } from 'react'
 
-import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
 import { getAvailableBu } from '@/domain/bins'
 import { findById } from '@/domain/collections'
@@ -14,6 +13,7 @@ import { formatDate, formatTime } from '@/utils/formatDate'
 import { formatBushels } from '@/utils/formatNumber'
 
 import { BinRemedies } from './BinRemedies'
+import { InclusionAnswers } from './InclusionAnswers'
 
 function describeBlock({ reason }: Rejection, bin: Bin): string {
   const { name, lastSetStockAt } = bin
@@ -29,39 +29,28 @@ function describeBlock({ reason }: Rejection, bin: Bin): string {
 
 type Props = {
   rejection: Rejection
-  canFixAmount?: boolean
+  canFixAmount: boolean
   /** Records whether the bin's latest set amount already counts this load. */
   onAnswerIncluded: (isIncluded: boolean) => void
-  /** Remedies that come before the ones for the bin. */
-  children?: ReactNode
+  children: ReactNode
 }
 
 /** Explains the stock rule that blocks a load or a move, and offers the ways forward. */
 export function BlockNotice({
   rejection,
-  canFixAmount = true,
+  canFixAmount,
   onAnswerIncluded,
   children,
 }: Props): ReactNode {
   const bin = findById(useFarm().bins, rejection.binId)
   const { title, message: generalMessage } = describeRejection(rejection)
-  const message = bin ? describeBlock(rejection, bin) : generalMessage
+  const message =
+    bin && rejection.reason !== 'loadVoided' ? describeBlock(rejection, bin) : generalMessage
 
   if (rejection.reason === 'predatesAdjustment') {
     return (
       <Notice tone="warning" icon={Clock} title={title} message={message}>
-        <Button
-          label="Yes, only log it"
-          variant="secondary"
-          isCompact
-          onPress={() => onAnswerIncluded(true)}
-        />
-        <Button
-          label="No, change the bin's amount"
-          variant="secondary"
-          isCompact
-          onPress={() => onAnswerIncluded(false)}
-        />
+        <InclusionAnswers onAnswer={onAnswerIncluded} />
       </Notice>
     )
   }

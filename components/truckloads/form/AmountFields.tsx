@@ -6,8 +6,8 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl'
 import { SplitRow } from '@/components/ui/SplitRow'
 import { TextButton } from '@/components/ui/TextButton'
 import type { Rejection } from '@/domain/rejection'
-import { updatePreferences } from '@/store/usePreferencesStore'
 
+import { changeWeightUnit } from './loadFormEdits'
 import type { LoadFormApi } from './loadFormSchema'
 import type { LoadFormValues } from './loadFormValues'
 
@@ -29,13 +29,6 @@ export function AmountFields({ form, values, rejection, autoFocus }: Props): Rea
   const isInvalid =
     rejection?.reason === 'overCapacity' || rejection?.reason === 'insufficientStock'
   const amountProps = { control: form.control, autoFocus, isInvalid }
-
-  function switchUnit(): void {
-    form.setValue('weightUnit', otherUnit)
-    // A remembered tare is a weight in the other unit.
-    if (!form.getFieldState('tare').isDirty) form.setValue('tare', '')
-    updatePreferences({ weightUnit: otherUnit })
-  }
 
   return (
     <>
@@ -71,7 +64,11 @@ export function AmountFields({ form, values, rejection, autoFocus }: Props): Rea
               form.setValue('amountMode', amountMode === 'net' ? 'grossAndTare' : 'net')
             }
           />
-          <TextButton label={`Use ${otherUnit}`} align="right" onPress={switchUnit} />
+          <TextButton
+            label={`Use ${otherUnit}`}
+            align="right"
+            onPress={() => changeWeightUnit(form, otherUnit)}
+          />
         </SplitRow>
       )}
     </>

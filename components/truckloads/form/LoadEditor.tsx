@@ -5,13 +5,15 @@ import { createResolver } from '@/components/form/createResolver'
 import { FooterSummary } from '@/components/form/FooterSummary'
 import { FormScreen } from '@/components/form/FormScreen'
 import { Card } from '@/components/ui/Card'
-import type { LoadDraft } from '@/domain/loadChanges'
+import { sumDecimals } from '@/domain/decimal'
+import type { LoadDraft, LoadIds } from '@/domain/loadChanges'
 import type { Change } from '@/domain/mutations/types'
 import { useChangePreview } from '@/hooks/useChangePreview'
 import { useFarm } from '@/hooks/useFarm'
 import { useFormSave } from '@/hooks/useFormSave'
 import { useFormValues } from '@/hooks/useFormValues'
 import { submitChanges } from '@/store/changes'
+import { updatePreferences } from '@/store/usePreferencesStore'
 import { summarizeLoads } from '@/utils/describeLoad'
 import { showToast } from '@/utils/toast'
 
@@ -27,11 +29,12 @@ type Props = {
   title: string
   defaultValues: LoadFormValues
   /** The ids that `createChanges` gives its loads. */
-  loadIds: string[]
+  ids: LoadIds
   createChanges: (draft: LoadDraft) => Change[]
   failedMutationId?: string
   /** A correction keeps the load's direction, bin and grain. */
   isCorrection?: boolean
+  correctionRemedy?: ReactNode
   focusesAmount?: boolean
   /** Shown above the fields. */
   children?: ReactNode
@@ -40,10 +43,11 @@ type Props = {
 export function LoadEditor({
   title,
   defaultValues,
-  loadIds,
+  ids,
   createChanges,
   failedMutationId,
   isCorrection = false,
+  correctionRemedy,
   focusesAmount = false,
   children,
 }: Props): ReactNode {
@@ -52,10 +56,14 @@ export function LoadEditor({
   const values = useFormValues(form)
   const draft = getLoadSchema(values).safeParse(values).data
   const preview = useChangePreview(draft, createChanges)
-  const loads = loadIds.flatMap((loadId) => preview.findLoad(loadId) ?? [])
+  const loads = Object.values(ids).flatMap((loadId) => preview.findLoad(loadId) ?? [])
 
   const submission = useFormSave(form, async (savedDraft) => {
     await submitChanges(farm.id, createChanges(savedDraft), failedMutationId)
+    if (loads.length > 1) {
+      const bushels = sumDecimals(loads.map((load) => load.bushels))
+      updatePreferences({ lastSplit: { ...savedDraft.amount, bushels, id: ids.overflowLoadId } })
+    }
     showToast('success', isCorrection ? 'Load corrected' : 'Load saved', summarizeLoads(loads))
   })
 
@@ -88,6 +96,7 @@ export function LoadEditor({
           loads={loads}
           preview={preview}
           isCorrection={isCorrection}
+          correctionRemedy={correctionRemedy}
         />
       )}
       <OptionalFields form={form} values={values} />

@@ -9,7 +9,7 @@ import { useFarm } from '@/hooks/useFarm'
 
 import type { LoadFormApi } from './loadFormSchema'
 import { LoadPreview } from './LoadPreview'
-import { BlockNotice } from '../blocks/BlockNotice'
+import { BlockSection } from '../blocks/BlockSection'
 import { LoadRemedies } from '../blocks/LoadRemedies'
 
 type Props = {
@@ -18,30 +18,39 @@ type Props = {
   loads: Truckload[]
   preview: ChangePreview
   isCorrection: boolean
+  correctionRemedy: ReactNode
 }
 
 /** What the bins will hold after the load, or why it is blocked. */
-export function LoadOutcome({ form, draft, loads, preview, isCorrection }: Props): ReactNode {
+export function LoadOutcome({
+  form,
+  draft,
+  loads,
+  preview,
+  isCorrection,
+  correctionRemedy,
+}: Props): ReactNode {
   const bin = findById(useFarm().bins, draft.binId)
   const { rejection } = preview
-  const isBlockedAtBin = bin !== undefined && rejection?.binId === bin.id
+  const isBlockedAtBin =
+    bin !== undefined && rejection?.binId === bin.id && rejection.reason !== 'loadVoided'
 
   return (
     <>
       {loads.map((load) => (
         <LoadPreview key={load.id} load={load} plannedBin={preview.findBin(load.binId)} />
       ))}
-      {rejection && (
-        <BlockNotice
-          rejection={rejection}
-          canFixAmount={!isCorrection}
-          onAnswerIncluded={(isIncluded) => form.setValue('isIncludedInAdjustment', isIncluded)}
-        >
-          {isBlockedAtBin && !isCorrection && (
-            <LoadRemedies form={form} draft={draft} bin={bin} rejection={rejection} />
-          )}
-        </BlockNotice>
-      )}
+      <BlockSection
+        rejection={rejection}
+        values={draft}
+        canFixAmount={!isCorrection}
+        onAnswerIncluded={(isIncluded) => form.setValue('isIncludedInAdjustment', isIncluded)}
+      >
+        {isBlockedAtBin && isCorrection && correctionRemedy}
+        {isBlockedAtBin && !isCorrection && (
+          <LoadRemedies form={form} draft={draft} bin={bin} rejection={rejection} />
+        )}
+      </BlockSection>
       {draft.overflowBinId !== null && (
         <TextButton
           label="Undo the split"

@@ -1,14 +1,25 @@
 import { AS_USER_EDIT } from '@/components/form/createResolver'
-import type { Bin, Direction } from '@/domain/types'
+import type { Bin, Direction, WeightUnit } from '@/domain/types'
+import { updatePreferences } from '@/store/usePreferencesStore'
 
 import type { LoadFormApi } from './loadFormSchema'
 
-/** Clears what was carried over from the last load and not retyped: it belongs to another haul. */
-export function clearCarriedValues(form: LoadFormApi): void {
+/** Clears a value that was carried over from the last load and not retyped. */
+function clearCarriedValue(form: LoadFormApi, name: 'moisturePct' | 'counterparty' | 'tare'): void {
   const isNewLoad = form.formState.defaultValues?.occurredAt === null
-  for (const name of ['moisturePct', 'counterparty'] as const) {
-    if (isNewLoad && !form.getFieldState(name).isDirty) form.setValue(name, '')
-  }
+  if (isNewLoad && !form.getFieldState(name).isDirty) form.setValue(name, '')
+}
+
+/** Another grain or direction is another haul, with its own moisture and field. */
+export function clearCarriedValues(form: LoadFormApi): void {
+  clearCarriedValue(form, 'moisturePct')
+  clearCarriedValue(form, 'counterparty')
+}
+
+export function changeWeightUnit(form: LoadFormApi, weightUnit: WeightUnit): void {
+  clearCarriedValue(form, 'tare')
+  form.setValue('weightUnit', weightUnit)
+  updatePreferences({ weightUnit })
 }
 
 function clearBlockAnswers(form: LoadFormApi): void {

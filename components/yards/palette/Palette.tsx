@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSharedValue } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -39,7 +39,7 @@ export function Palette({ camera, mapDrag, selection, creation, isYardEmpty }: P
   const insets = useSafeAreaInsets()
   const { isShort } = useScreenSize()
   const [isExpanded, setIsExpanded] = useState(isYardEmpty || !isShort)
-  const [paletteTop, setPaletteTop] = useState(height)
+  const [paletteTop, setPaletteTop] = useState(useWindowDimensions().height)
   const preview = useSharedValue<PaletteDrag | null>(null)
   const gestureOptions = { camera, mapDrag, preview, paletteTop, onDrop: creation.addElementAt }
 

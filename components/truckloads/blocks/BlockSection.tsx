@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react'
+
+import { TextButton } from '@/components/ui/TextButton'
+import type { Rejection } from '@/domain/rejection'
+
+import { BlockNotice } from './BlockNotice'
+
+type Props = {
+  rejection: Rejection | undefined
+  values: { occurredAt: string | null; isIncludedInAdjustment: boolean | null }
+  canFixAmount?: boolean
+  onAnswerIncluded: (isIncluded: boolean | null) => void
+  /** Remedies that come before the ones for the bin. */
+  children?: ReactNode
+}
+
+/** What blocks a load or a move, and the way back from an answer to "Was this already counted?". */
+export function BlockSection({
+  rejection,
+  values,
+  canFixAmount = true,
+  onAnswerIncluded,
+  children,
+}: Props): ReactNode {
+  const { occurredAt, isIncludedInAdjustment } = values
+
+  return (
+    <>
+      {rejection && (
+        <BlockNotice
+          rejection={rejection}
+          // Fixing an amount answers "No" for both bins, which would count one of them twice.
+          canFixAmount={canFixAmount && isIncludedInAdjustment !== true}
+          onAnswerIncluded={onAnswerIncluded}
+        >
+          {children}
+        </BlockNotice>
+      )}
+      {occurredAt !== null && isIncludedInAdjustment !== null && (
+        <TextButton
+          label="Change whether it was counted"
+          align="center"
+          onPress={() => onAnswerIncluded(null)}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,61 @@
+import { findDependents } from './mutations/dependencies'
+import { isAmendment, mergeAmendment } from './mutations/mergeAmendment'
+import type { Mutation } from './mutations/types'
+import {
+  appendMutations,
+  findFailedItem,
+  getPendingItems,
+  removeMutations,
+  replaceItem,
+  type FailedItem,
+  type QueueItem,
+} from './queue'
+import type { Rejection } from './rejection'
+
+export function failMutation(
+  items: QueueItem[],
+  mutation: Mutation,
+  rejection: Rejection,
+): QueueItem[] {
+  // After these two rejections the entity exists, so what refers to it can still be saved.
+  const entityExists = rejection.reason === 'duplicateId' || rejection.reason === 'duplicateName'
+  const pendingMutations = getPendingItems(items).map((item) => item.mutation)
+  const dependents = entityExists ? [] : findDependents(mutation, pendingMutations)
+
+  // After a server error the load may have been saved, so it has to stay as it was sent.
+  const [firstDependent] = dependents
+  if (firstDependent && isAmendment(firstDependent) && rejection.reason !== 'internalError') {
+    const merged = mergeAmendment(mutation, firstDependent)
+    if (!merged) return removeMutations(items, [mutation, firstDependent])
+    return replaceItem(removeMutations(items, [mutation]), {
+      status: 'pending',
+      mutation: merged,
+      serverErrorCount: 0,
+    })
+  }
+
+  const failedItem: FailedItem = { status: 'failed', mutation, rejection, dependents }
+  return replaceItem(removeMutations(items, dependents), failedItem)
+}
+
+/** Queues `mutations` instead of a failed one, at the end and followed by its dependents. */
+export function requeueFailedItem(
+  items: QueueItem[],
+  failedMutationId: string,
+  mutations: Mutation[],
+): QueueItem[] {
+  const failedItem = findFailedItem(items, failedMutationId)
+  if (!failedItem) return items
+  const remainingItems = removeMutations(items, [failedItem.mutation])
+  return appendMutations(remainingItems, [...mutations, ...failedItem.dependents])
+}
+
+/** Also discards the dependents, except loads: that grain has moved, so each stays to be edited. */
+export function discardFailedItem(items: QueueItem[], mutation: Mutation): QueueItem[] {
+  const dependents = findFailedItem(items, mutation.id)?.dependents ?? []
+  const loadMutations = dependents
+    .filter((dependent) => dependent.type === 'createLoad')
+    .flatMap((load) => [load, ...findDependents(load, dependents)])
+  // The server rejects each for its missing bin or grain, which puts it in the Failed list.
+  return appendMutations(removeMutations(items, [mutation]), loadMutations)
+}
