@@ -29,7 +29,7 @@ export function setCredentials(newCredentials: Credentials | null): void {
   credentials = newCredentials
 }
 
-export function getAuthorizationHeader(): string | undefined {
+function getAuthorizationHeader(): string | undefined {
   return credentials ? `Bearer ${credentials.token}` : undefined
 }
 

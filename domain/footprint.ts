@@ -5,7 +5,7 @@ import { convertLength } from './units'
 
 export type Footprint = Pick<LayoutElement, 'kind' | 'width' | 'height'>
 
-export const KIND_BY_SHAPE = {
+const KIND_BY_SHAPE = {
   roundFlat: 'roundBin',
   roundHopper: 'hopperBin',
   rectFlat: 'flatStorage',

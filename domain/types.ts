@@ -3,7 +3,6 @@ import type { components } from '@/api/schema'
 export type Schemas = components['schemas']
 
 export type User = Schemas['User']
-export type Farm = Schemas['Farm']
 export type Permissions = Schemas['Permissions']
 export type Role = Permissions['role']
 export type Member = Schemas['Member']

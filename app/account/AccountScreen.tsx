@@ -15,12 +15,14 @@ import { ListRow } from '@/components/ui/ListRow'
 import { Screen } from '@/components/ui/Screen'
 import { ScreenContent } from '@/components/ui/ScreenContent'
 import { TabHeader } from '@/components/ui/TabHeader'
+import { useScreenSize } from '@/hooks/useScreenSize'
 import { useUser } from '@/hooks/useUser'
 import { syncAccount } from '@/store/sync/runner'
 
 export function AccountScreen(): ReactNode {
   const navigation = useNavigation()
   const { displayName, email, subscriptionActive } = useUser()
+  const { isNarrow } = useScreenSize()
   const name = displayName ?? email
 
   useFocusEffect(useCallback(() => void syncAccount(), []))
@@ -33,7 +35,7 @@ export function AccountScreen(): ReactNode {
           <ListRow
             title={name}
             subtitle={email}
-            leading={<Avatar name={name} isCurrentUser />}
+            leading={!isNarrow && <Avatar name={name} isCurrentUser />}
             trailing={
               <IconButton
                 label="Edit name"

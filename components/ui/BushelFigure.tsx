@@ -6,7 +6,9 @@ import { formatNumber } from '@/utils/formatNumber'
 
 import { AppText } from './AppText'
 
-const MAX_HERO_CHARACTER_COUNT = 7
+const MAX_SHORT_FIGURE_LENGTH = 7
+const HERO_VARIANTS = ['heroFigure', 'largeFigure'] as const
+const CARD_VARIANTS = ['largeFigure', 'mediumFigure'] as const
 
 /** The headline amount of a card: "35,460 bu", with a smaller unit. */
 export function BushelFigure({
@@ -19,11 +21,12 @@ export function BushelFigure({
 }): ReactNode {
   const figure = bushels === undefined ? '—' : formatNumber(bushels)
   const { isNarrow } = useScreenSize()
-  const fitsHeroSize = isOnHero && !isNarrow && figure.length <= MAX_HERO_CHARACTER_COUNT
+  const isLong = figure.length > MAX_SHORT_FIGURE_LENGTH
+  const [regularVariant, smallVariant] = isOnHero && !isNarrow ? HERO_VARIANTS : CARD_VARIANTS
 
   return (
     <AppText
-      variant={fitsHeroSize ? 'heroFigure' : 'largeFigure'}
+      variant={isLong ? smallVariant : regularVariant}
       color={isOnHero ? Colors.textOnDark : Colors.text}
     >
       {figure}{' '}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { BinGroupDrawing } from '@/components/drawings/BinGroupDrawing'
 import { Spacing } from '@/constants/layout'
+import { useScreenSize } from '@/hooks/useScreenSize'
 
 import { AppText } from './AppText'
 import { Card } from './Card'
@@ -16,9 +17,13 @@ type Props = {
 }
 
 export function EmptyState({ title, message, drawing, children }: Props): ReactNode {
+  const { isShort } = useScreenSize()
+
   return (
-    <Card style={styles.card}>
-      <View style={styles.drawing}>{drawing ?? <BinGroupDrawing height={104} isEmpty />}</View>
+    <Card style={!isShort && styles.card}>
+      <View style={styles.drawing}>
+        {drawing ?? <BinGroupDrawing height={isShort ? 56 : 104} isEmpty />}
+      </View>
       <View style={styles.text}>
         <AppText role="heading" variant="section" align="center">
           {title}

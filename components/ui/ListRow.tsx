@@ -15,6 +15,8 @@ type Props = {
   leading?: ReactNode
   /** Defaults to a chevron when the row has `onPress`. */
   trailing?: ReactNode
+  /** `trailing` wraps to its own line when it would leave the text less than this. */
+  minTextWidth?: number
   onPress?: () => void
 }
 
@@ -24,12 +26,13 @@ export function ListRow({
   subtitle,
   leading,
   trailing,
+  minTextWidth = 0,
   onPress,
 }: Props): ReactNode {
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis: minTextWidth }]}>
         <AppText variant="row" color={titleColor}>
           {title}
         </AppText>
@@ -54,8 +57,10 @@ const styles = StyleSheet.create({
     minHeight: Size.button,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: Spacing.md,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: Spacing.md,
     paddingVertical: Spacing.md,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 })

@@ -25,6 +25,6 @@ export function RowFigure({ figure, caption, badge, isStruck = false }: Props): 
 }
 
 const styles = StyleSheet.create({
-  column: { maxWidth: '52%', alignItems: 'flex-end' },
+  column: { marginLeft: 'auto', alignItems: 'flex-end' },
   struck: { color: Colors.textSecondary, textDecorationLine: 'line-through' },
 })

@@ -1,4 +1,4 @@
-import { type Bounds, clamp, type Point, type YardSize } from './geometry'
+import { type Bounds, clampValue, type Point, type YardSize } from './geometry'
 
 /** screen point = yard point × `scale` + (`x`, `y`). `scale` is screen points per metre. */
 export type Camera = Point & { scale: number }
@@ -40,7 +40,7 @@ export function zoomCamera(
 ): Camera {
   'worklet'
   const minScale = MIN_YARD_SCREEN_SIZE / Math.max(yard.canvasWidth, yard.canvasHeight)
-  const scale = clamp(camera.scale * factor, minScale, MAX_SCALE)
+  const scale = clampValue(camera.scale * factor, minScale, MAX_SCALE)
   return createCamera(convertToYardPoint(focalPoint, camera), focalPoint, scale)
 }
 
@@ -49,8 +49,8 @@ export function constrainCamera(camera: Camera, viewport: Bounds, yard: YardSize
   'worklet'
   const center = getCenter(viewport)
   return {
-    x: clamp(camera.x, center.x - yard.canvasWidth * camera.scale, center.x),
-    y: clamp(camera.y, center.y - yard.canvasHeight * camera.scale, center.y),
+    x: clampValue(camera.x, center.x - yard.canvasWidth * camera.scale, center.x),
+    y: clampValue(camera.y, center.y - yard.canvasHeight * camera.scale, center.y),
     scale: camera.scale,
   }
 }
@@ -82,7 +82,7 @@ export function revealBounds(
   const maxX = viewport.right - padding - bounds.right * scale
   const minY = viewport.top + padding - bounds.top * scale
   const maxY = viewport.bottom - padding - bounds.bottom * scale
-  return { x: clamp(camera.x, minX, maxX), y: clamp(camera.y, minY, maxY), scale }
+  return { x: clampValue(camera.x, minX, maxX), y: clampValue(camera.y, minY, maxY), scale }
 }
 
 /** The middle of the yard at a scale for drawing, unless that would leave content out of view. */

@@ -15,7 +15,7 @@ const SNAP_STEP_M = 0.5
 /** Absorbs floating-point error, such as cos(90°) not being 0. */
 export const EPSILON = 1e-6
 
-export function clamp(value: number, min: number, max: number): number {
+export function clampValue(value: number, min: number, max: number): number {
   'worklet'
   return Math.min(max, Math.max(min, value))
 }
@@ -79,7 +79,7 @@ function snapCoordinate(coordinate: number, halfExtent: number, yardLength: numb
   const min = roundUpToStep(halfExtent)
   const max = -roundUpToStep(halfExtent - yardLength)
   if (min > max) return yardLength / 2
-  return clamp(Math.round(coordinate / SNAP_STEP_M) * SNAP_STEP_M, min, max)
+  return clampValue(Math.round(coordinate / SNAP_STEP_M) * SNAP_STEP_M, min, max)
 }
 
 /** The grid point nearest to `point` that keeps the shape inside; centred if it cannot fit. */

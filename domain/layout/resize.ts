@@ -1,5 +1,5 @@
 import {
-  clamp,
+  clampValue,
   EPSILON,
   getDistance,
   isInsideYard,
@@ -45,8 +45,8 @@ export function resizeToPoint(
   'worklet'
   const handlePoint = getHandlePoint(shape)
   const offset = {
-    x: clamp(point.x, 0, yard.canvasWidth) - handlePoint.x,
-    y: clamp(point.y, 0, yard.canvasHeight) - handlePoint.y,
+    x: clampValue(point.x, 0, yard.canvasWidth) - handlePoint.x,
+    y: clampValue(point.y, 0, yard.canvasHeight) - handlePoint.y,
   }
   const localOffset = rotatePoint(offset, -shape.rotation)
   const growth = {

@@ -12,6 +12,7 @@ function createTour(page) {
     async captureScreen(name, expectedText) {
       await page.getByText(expectedText).filter({ visible: true }).last().scrollIntoViewIfNeeded()
       await expect(page.getByRole('progressbar')).toHaveCount(0)
+      await expect(page.getByText(/^(Load saved|Binstead Pro is active)$/)).toBeHidden()
       await this.captureFrame(name)
     },
     /** Taps each button in turn. A string is a whole name. */

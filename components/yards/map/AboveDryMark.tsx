@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { Colors } from '@/constants/colors'
 import { Radius } from '@/constants/layout'
 import { MapColors } from '@/constants/mapColors'
-import { clamp, isRoundKind } from '@/domain/layout/geometry'
+import { clampValue, isRoundKind } from '@/domain/layout/geometry'
 import { getUprightDimensions } from '@/domain/layout/labels'
 import type { LayoutElement } from '@/domain/types'
 
@@ -16,7 +16,7 @@ type Props = { element: LayoutElement; scale: number }
 /** A droplet on the top right of the bin's outline. */
 export function AboveDryMark({ element, scale }: Props): ReactNode {
   const { width, height } = getUprightDimensions(element)
-  const size = clamp(Math.min(width, height) * scale * 0.42, 13, 26)
+  const size = clampValue(Math.min(width, height) * scale * 0.42, 13, 26)
   const offsetScale = scale * (isRoundKind(element.kind) ? 0.4 : 0.46)
   const transform = [{ translateX: width * offsetScale }, { translateY: -height * offsetScale }]
 

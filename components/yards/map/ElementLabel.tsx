@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 
 import { Colors } from '@/constants/colors'
 import { MapColors } from '@/constants/mapColors'
-import { clamp } from '@/domain/layout/geometry'
+import { clampValue } from '@/domain/layout/geometry'
 import { getUprightDimensions, isUpsideDown } from '@/domain/layout/labels'
 import type { LayoutElement } from '@/domain/types'
 import { getElementName } from '@/utils/describeElement'
@@ -28,8 +28,8 @@ export function ElementLabel({ element, scale }: Props): ReactNode {
   const width = Math.max(dimensions.width * scale, isLabel ? MIN_LABEL_WIDTH : 0)
   const height = dimensions.height * scale
   const fontSize = isLabel
-    ? clamp(height * 0.6, MIN_MAP_FONT_SIZE, 40)
-    : clamp(11 + Math.min(width, height) * 0.03, MIN_MAP_FONT_SIZE, 18)
+    ? clampValue(height * 0.6, MIN_MAP_FONT_SIZE, 40)
+    : clampValue(11 + Math.min(width, height) * 0.03, MIN_MAP_FONT_SIZE, 18)
   const isLegible =
     height >= fontSize && getMaxCharacterCount(width, fontSize) >= MIN_CHARACTER_COUNT
   if (!isLegible && !isLabel) return null
@@ -44,7 +44,9 @@ export function ElementLabel({ element, scale }: Props): ReactNode {
         fontSize={fontSize}
         width={width}
         color={isBuilding ? Colors.textOnDark : groundTextColor}
-        lineCount={isLabel ? MAX_LINE_COUNT : clamp(fittingLineCount, 1, getMaxLineCount(element))}
+        lineCount={
+          isLabel ? MAX_LINE_COUNT : clampValue(fittingLineCount, 1, getMaxLineCount(element))
+        }
       >
         {getElementName(element)}
       </MapText>

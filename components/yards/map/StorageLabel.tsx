@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 
 import { Colors, Tones } from '@/constants/colors'
 import { getFillPct } from '@/domain/bins'
-import { clamp, isRoundKind } from '@/domain/layout/geometry'
+import { clampValue, isRoundKind } from '@/domain/layout/geometry'
 import { abbreviateName, getUprightDimensions } from '@/domain/layout/labels'
 import type { Bin, LayoutElement } from '@/domain/types'
 
@@ -30,8 +30,8 @@ export function StorageLabel({ element, bin, scale }: Props): ReactNode {
   if (size < MIN_SIZE_FOR_NAME) return null
 
   const hasDetail = size >= MIN_SIZE_FOR_DETAIL
-  const nameFontSize = clamp(9 + size * 0.09, MIN_MAP_FONT_SIZE, 22)
-  const detailFontSize = clamp(nameFontSize * 0.78, MIN_MAP_FONT_SIZE, 16)
+  const nameFontSize = clampValue(9 + size * 0.09, MIN_MAP_FONT_SIZE, 22)
+  const detailFontSize = clampValue(nameFontSize * 0.78, MIN_MAP_FONT_SIZE, 16)
   const nameWidth = isRoundKind(element.kind) ? width * ROUND_TEXT_FRACTION : width * 0.9
   const characterCount = getMaxCharacterCount(nameWidth, nameFontSize)
   const maxLength = Math.max(1, characterCount)

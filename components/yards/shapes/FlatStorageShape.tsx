@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native'
 import { Colors } from '@/constants/colors'
 import { Radius } from '@/constants/layout'
 import { MapColors } from '@/constants/mapColors'
-import { clamp } from '@/domain/layout/geometry'
+import { clampValue } from '@/domain/layout/geometry'
 
 import { shapeStyles, type ShapeProps } from './shapeStyles'
 
 const RIB_FRACTIONS = [0.1, 0.2, 0.8, 0.9]
 
 export function FlatStorageShape({ width, height, level }: ShapeProps): ReactNode {
-  const barHeight = clamp(Math.min(width, height) * 0.09, 3, 14)
+  const barHeight = clampValue(Math.min(width, height) * 0.09, 3, 14)
   const corners = { borderRadius: barHeight * 0.8 }
   if (!level) return <View style={[shapeStyles.body, corners, shapeStyles.placeholder]} />
 
