@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises'
 import { addBin, createAccount, createFarm, expireSubscription } from './support/api'
 import { getButton, getByRole, getField, getText, openFarm } from './support/app'
 import { getRow } from './support/farmScreens'
+import { dragFromPalette, openLayout } from './support/layout'
 
 test("a hopper bin's dimensions give its capacity", { tag: '@acceptance' }, async ({ page }) => {
   await openFarm(page, await createFarm())
@@ -56,4 +57,14 @@ test('loads are exported after the subscription has ended', async ({ page }) => 
   await getRow(page, /^Export all loads/).tap()
 
   expect(await readFile(await (await download).path(), 'utf8')).toMatch(/^\uFEFF.*Côté quarter/s)
+})
+
+test('the tap that opens a setup form does not also press what is under it', async ({ page }) => {
+  await openLayout(page, await createFarm())
+  await dragFromPalette(page, 'round bin', { x: 200, y: 262 })
+
+  await getButton(page, 'Round bin, Set up').tap()
+  await getButton(page, 'Save bin').waitFor()
+
+  await expect(getField(page, 'Bin name')).not.toBeFocused()
 })

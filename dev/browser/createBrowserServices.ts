@@ -2,6 +2,7 @@ import type { FileSharing } from '@/services/FileSharing'
 import type { Services } from '@/services/Services'
 import type { TokenStorage } from '@/services/TokenStorage'
 
+import { adaptBrowser } from './adaptBrowser'
 import { BrowserDatePicker } from './BrowserDatePicker'
 
 const TOKEN_KEY = 'binstead.sessionToken'
@@ -23,12 +24,6 @@ const fileSharing: FileSharing = {
 
 /** Stand-ins for what the browser preview lacks. */
 export function createBrowserServices(): Omit<Services, 'settings' | 'billing'> {
-  // A phone draws no focus ring inside a field, and selects no text during a drag.
-  const previewStyle = 'input, textarea { outline: none } body { user-select: none }'
-  document.head.insertAdjacentHTML('beforeend', `<style>${previewStyle}</style>`)
-  // React Native's name for this method.
-  Object.assign(HTMLInputElement.prototype, {
-    setSelection: HTMLInputElement.prototype.setSelectionRange,
-  })
+  adaptBrowser()
   return { tokenStorage, fileSharing, DatePicker: BrowserDatePicker }
 }
