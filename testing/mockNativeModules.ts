@@ -25,7 +25,7 @@ jest.mock('expo-video', () => jest.requireActual('./mockExpoVideo'))
 jest.mock('@sentry/react-native', () => ({
   init: jest.fn(),
   captureException: jest.fn(),
-  ErrorBoundary: ({ children }) => children,
+  ErrorBoundary: jest.requireActual('@sentry/react').ErrorBoundary,
 }))
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measureList = () => ({ x: 0, y: 0, width: 390, height: 844 })
