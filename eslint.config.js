@@ -47,6 +47,11 @@ module.exports = defineConfig([
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
+    // tsc does not check these files, and they are the slowest to run.
+    files: ['e2e/**/*.ts'],
+    rules: { 'no-undef': 'error' },
+  },
+  {
     files: ['**/*.ts', '**/*.tsx'],
     ignores: TEST_FILES,
     rules: {

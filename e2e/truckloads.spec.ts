@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test'
 
 import { addBin, createFarm, fetchSnapshot, logLoad } from './support/api'
 import { getButton, getField, getText, openFarm } from './support/app'
-import { chooseGrain, getRow, openFirstBin } from './support/farmScreens'
+import { chooseGrain, getRow, openFirstBin, saveNewLoad } from './support/farmScreens'
 import { dragFinger, getCenter, offsetPoint } from './support/touch'
 
 const SCALE_LOAD = { grossLb: 88_400, tareLb: 28_400, testWeightLbPerBu: 60 }

@@ -61,3 +61,23 @@ test('offline, pending and failed', async ({ page, context, tour }) => {
   await tour.tapButtons('Void this load')
   await tour.captureScreen('16-log-offline', 'All dates')
 })
+
+test('late tickets and back-dated loads', async ({ page, tour }) => {
+  const farm = await createFarm()
+  await logLoad(farm.owner, await addBin(farm, { currentBu: 1000 }), {
+    direction: 'out',
+    bushels: 1000,
+  })
+  await openFarm(page, farm)
+  await tour.tapButtons(/^Wheat out of/, 'Correct')
+  await tour.fillFields({ Bushels: '1012' })
+  await tour.captureScreen('17-blocked-correction', 'log it again')
+  await tour.tapButtons('Void it and log it again', 'Void it')
+  await tour.captureScreen('18-too-little-stock', 'Fix bin amount')
+  await tour.tapButtons(
+    'This load emptied the bin',
+    'Set the amount',
+    'Change whether it was counted',
+  )
+  await tour.captureScreen('19-already-counted', 'No, count it now')
+})

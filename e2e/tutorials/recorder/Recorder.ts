@@ -1,4 +1,5 @@
 import type { CDPSession, Locator, Page } from '@playwright/test'
+import type { Buffer } from 'node:buffer'
 
 import {
   FRAME_SECONDS,

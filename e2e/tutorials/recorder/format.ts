@@ -1,3 +1,4 @@
+import type { Buffer } from 'node:buffer'
 export const VIEWPORT = { width: 392, height: 736 }
 export const CAPTION_HEIGHT = 80
 export const THUMBNAIL_HEIGHT = 262
