@@ -3,6 +3,7 @@ import { isAmendment, mergeAmendment } from './mutations/mergeAmendment'
 import type { Mutation } from './mutations/types'
 import {
   appendMutations,
+  createPendingItem,
   findFailedItem,
   getPendingItems,
   removeMutations,
@@ -27,11 +28,7 @@ export function failMutation(
   if (firstDependent && isAmendment(firstDependent) && rejection.reason !== 'internalError') {
     const merged = mergeAmendment(mutation, firstDependent)
     if (!merged) return removeMutations(items, [mutation, firstDependent])
-    return replaceItem(removeMutations(items, [mutation]), {
-      status: 'pending',
-      mutation: merged,
-      serverErrorCount: 0,
-    })
+    return replaceItem(removeMutations(items, [mutation]), createPendingItem(merged))
   }
 
   const failedItem: FailedItem = { status: 'failed', mutation, rejection, dependents }
@@ -47,7 +44,11 @@ export function requeueFailedItem(
   const failedItem = findFailedItem(items, failedMutationId)
   if (!failedItem) return items
   const remainingItems = removeMutations(items, [failedItem.mutation])
-  return appendMutations(remainingItems, [...mutations, ...failedItem.dependents])
+  const requeuedItems = mutations.map((mutation) => ({
+    ...createPendingItem(mutation),
+    mayBeInSnapshot: failedItem.rejection.reason === 'internalError',
+  }))
+  return appendMutations([...remainingItems, ...requeuedItems], failedItem.dependents)
 }
 
 /** Also discards the dependents, except loads: that grain has moved, so each stays to be edited. */

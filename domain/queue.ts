@@ -2,7 +2,13 @@ import type { Mutation } from './mutations/types'
 import type { Rejection } from './rejection'
 import type { Snapshot } from './types'
 
-export type PendingItem = { status: 'pending'; mutation: Mutation; serverErrorCount: number }
+export type PendingItem = {
+  status: 'pending'
+  mutation: Mutation
+  serverErrorCount: number
+  /** An earlier attempt ended in a server error, so screens wait for the server's answer. */
+  mayBeInSnapshot?: boolean
+}
 
 /** Saved on the server at `revision`, but not in the cached snapshot yet. */
 type AcceptedItem = { status: 'accepted'; mutation: Mutation; revision: number }
@@ -33,21 +39,24 @@ function isInSnapshot(item: QueueItem, snapshot: Snapshot): boolean {
   return item.status === 'accepted' && item.revision <= snapshot.revision
 }
 
+function isUnapplied(item: QueueItem, snapshot: Snapshot): boolean {
+  if (item.status === 'pending') return !item.mayBeInSnapshot
+  return item.status === 'accepted' && !isInSnapshot(item, snapshot)
+}
+
 /** The mutations that a screen applies on top of `snapshot`. */
 export function getUnappliedMutations(items: QueueItem[], snapshot: Snapshot): Mutation[] {
   return items
-    .filter((item) => item.mutation.farmId === snapshot.farm.id)
-    .filter((item) => item.status !== 'failed' && !isInSnapshot(item, snapshot))
+    .filter((item) => item.mutation.farmId === snapshot.farm.id && isUnapplied(item, snapshot))
     .map((item) => item.mutation)
 }
 
+export function createPendingItem(mutation: Mutation): PendingItem {
+  return { status: 'pending', mutation, serverErrorCount: 0 }
+}
+
 export function appendMutations(items: QueueItem[], mutations: Mutation[]): QueueItem[] {
-  const pendingItems = mutations.map((mutation): PendingItem => ({
-    status: 'pending',
-    mutation,
-    serverErrorCount: 0,
-  }))
-  return [...items, ...pendingItems]
+  return [...items, ...mutations.map(createPendingItem)]
 }
 
 export function removeMutations(items: QueueItem[], mutations: Mutation[]): QueueItem[] {

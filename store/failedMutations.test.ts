@@ -3,8 +3,10 @@ import Toast from 'react-native-toast-message'
 import { createLoadChange } from '@/testing/factories'
 import { dropRequest } from '@/testing/fakeServer'
 import { createCorrectionChange } from '@/testing/ledgerChanges'
+import { createErrorReply } from '@/testing/mockApi'
 import {
   flushSync,
+  getDisplayedBu,
   getDisplayedFarm,
   getQueueItems,
   getQueueStatuses,
@@ -19,6 +21,7 @@ import {
 } from '@/testing/sync'
 
 import { discardFailedMutation, retryFailedMutation } from './changes'
+import { syncChanges } from './sync/runner'
 
 registerSyncHooks()
 
@@ -26,6 +29,19 @@ registerSyncHooks()
 async function overflowQueuedLoad() {
   server.addLoad({ bushels: 9500 })
   await restoreConnection()
+  return getQueueItems()[0]
+}
+
+/** Saves the queued load but answers 500 until it fails, then goes offline. Returns its item. */
+async function failSavedLoad() {
+  // As on a busy farm, no entry id in the snapshot reveals that the load is already counted.
+  server.recentEntryCount = 0
+  server.interceptor = (request, handleRequest) => {
+    const reply = handleRequest()
+    return request.method === 'get' ? reply : createErrorReply(500, 'internalError')
+  }
+  while (getQueueStatuses().includes('pending')) await syncChanges()
+  server.interceptor = dropRequest
   return getQueueItems()[0]
 }
 
@@ -95,6 +111,34 @@ describe('a failed load', () => {
     await editLoad(mutation, 500)
 
     expect(getSavedAmounts()).toEqual([9500, 500])
+  })
+})
+
+describe('a load that failed on server errors although it was saved', () => {
+  test('is not counted twice while its retry waits', async () => {
+    const { mutation } = await failSavedLoad()
+
+    await retryFailedMutation(mutation)
+
+    expect(getDisplayedBu()).toBe(800)
+  })
+
+  test('is not counted twice while its edit waits', async () => {
+    const { mutation } = await failSavedLoad()
+
+    await editLoad(mutation, 500)
+
+    expect(getDisplayedBu()).toBe(800)
+  })
+
+  test('is counted once after its retry is answered', async () => {
+    const { mutation } = await failSavedLoad()
+    await retryFailedMutation(mutation)
+
+    await restoreConnection()
+
+    expect(getDisplayedBu()).toBe(800)
+    expect(getQueueItems()).toEqual([])
   })
 })
 
