@@ -102,7 +102,3 @@ export function estimateReplay(bin: Bin, grainType: string, differenceBu: number
     moisturePct,
   })
 }
-
-export function predatesAdjustment(bin: Bin, occurredAt: string): boolean {
-  return bin.lastSetStockAt !== null && Date.parse(occurredAt) < Date.parse(bin.lastSetStockAt)
-}

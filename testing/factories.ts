@@ -60,7 +60,7 @@ export function createElement(overrides = {}) {
 }
 
 /** A bin with a `currentBu` holds wheat at 14% unless the overrides say otherwise. */
-export function createBin({ currentBu = 0, ...overrides } = {}) {
+export function createBin({ currentBu = 0, lastSetStockAt = null, ...overrides } = {}) {
   return {
     id: BIN_ID,
     farmId: FARM_ID,
@@ -83,7 +83,8 @@ export function createBin({ currentBu = 0, ...overrides } = {}) {
     updatedAt: PAST_TIME,
     updatedBy: USER_ID,
     updatedByName: 'Sam',
-    lastSetStockAt: null,
+    lastSetStockAt,
+    lastSetStockClientTime: lastSetStockAt,
     ...overrides,
   }
 }

@@ -51,6 +51,7 @@ export function createBin(state: FarmState, mutation: MutationOf<'createBin'>): 
     testWeightLbPerBu: DEFAULT_TEST_WEIGHT,
     notes: '',
     lastSetStockAt: null,
+    lastSetStockClientTime: null,
   })
   const binElement = { ...element, ...calculateFootprint(bin), binId: bin.id }
   return {

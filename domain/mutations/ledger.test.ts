@@ -41,6 +41,32 @@ describe('a load', () => {
   })
 })
 
+describe('after a synced setStock from a clock that is two hours fast', () => {
+  const snapshot = createSnapshot({
+    bins: createBins({
+      currentBu: 1000,
+      lastSetStockAt: '2026-09-02T12:00:00Z',
+      lastSetStockClientTime: '2026-09-02T14:00:00Z',
+    }),
+  })
+
+  test.each([
+    ['13:50', true, 1000],
+    ['13:50', false, 2000],
+    ['13:50', null, 2000],
+    ['14:10', true, 2000],
+  ])('a load at %s with the answer %s leaves %i bu', (time, isIncludedInAdjustment, expectedBu) => {
+    const occurredAt = `2026-09-02T${time}:00Z`
+
+    const { bins } = applyChanges(
+      snapshot,
+      createLoadChange({ occurredAt, isIncludedInAdjustment }),
+    )
+
+    expect(bins).toMatchObject([{ currentBu: expectedBu }])
+  })
+})
+
 describe('a transfer', () => {
   const snapshot = createSnapshot({
     bins: createBins({ currentBu: 1000, moisturePct: 20 }, {}, { currentBu: 9900 }),

@@ -4,7 +4,7 @@ import { resolveGrainName } from '../grainTypes'
 import { calculateBushels } from '../loadAmount'
 import { throwRejection } from '../rejection'
 import { calculateDriedBushels } from '../shrink'
-import { applyAdjustment, applyTruckload, predatesAdjustment, type Stock } from '../stock'
+import { applyAdjustment, applyTruckload, type Stock } from '../stock'
 import type { Adjustment, Bin, FarmState, Truckload } from '../types'
 import { setBinStock } from './bins'
 import {
@@ -18,15 +18,21 @@ import type { Mutation, MutationOf } from './types'
 
 type LoadMutation = MutationOf<'createLoad' | 'createTransfer'>
 
+function precedesTime(occurredAt: string, time: string | null): boolean {
+  return time !== null && Date.parse(occurredAt) < Date.parse(time)
+}
+
 /** A load dated before the bin's latest `setStock` may already be part of that amount. */
 function resolveAffectsStock(bin: Bin, { body }: LoadMutation): boolean {
-  if (!predatesAdjustment(bin, body.occurredAt)) return true
-  if (typeof body.isIncludedInAdjustment === 'boolean') return !body.isIncludedInAdjustment
-  throwRejection(
-    'predatesAdjustment',
-    `occurredAt ${body.occurredAt} precedes lastSetStockAt ${bin.lastSetStockAt}`,
-    { binId: bin.id },
-  )
+  const { occurredAt, isIncludedInAdjustment = null } = body
+  if (isIncludedInAdjustment === null && precedesTime(occurredAt, bin.lastSetStockAt)) {
+    throwRejection(
+      'predatesAdjustment',
+      `occurredAt ${occurredAt} precedes lastSetStockAt ${bin.lastSetStockAt}`,
+      { binId: bin.id },
+    )
+  }
+  return !(isIncludedInAdjustment && precedesTime(occurredAt, bin.lastSetStockClientTime))
 }
 
 function appendLoad(state: FarmState, mutation: Mutation, bin: Bin, load: Truckload): FarmState {
@@ -133,14 +139,16 @@ export function createAdjustment(
     affectsStock: true,
   }
 
-  const lastSetStockAt = replacesAmount ? occurredAt : bin.lastSetStockAt
+  const adjustedBin = replacesAmount
+    ? { ...bin, lastSetStockAt: occurredAt, lastSetStockClientTime: occurredAt }
+    : bin
   const earlierEntries = updateEntries(
     state.recentEntries,
     ({ binId }) => replacesAmount && binId === bin.id,
     { affectsStock: false },
   )
   return {
-    ...setBinStock(state, mutation, { ...bin, lastSetStockAt }, stock),
+    ...setBinStock(state, mutation, adjustedBin, stock),
     recentEntries: prependEntry(earlierEntries, adjustment),
   }
 }

@@ -66,3 +66,6 @@ class Bin(ResponseModel):
     updated_by: UUID | None
     updated_by_name: str | None
     last_set_stock_at: datetime | None
+    last_set_stock_client_time: datetime | None = Field(
+        description="lastSetStockAt as the client sent it, before a future time was clamped."
+    )
