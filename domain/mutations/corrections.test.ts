@@ -7,6 +7,8 @@ import {
 } from '@/testing/ledgerChanges'
 import { applyChanges, getRejection } from '@/testing/rules'
 
+import { linkTransferLoad } from './pendingEntries'
+
 const load = createLoad({ bushels: 1200, netLb: 72_000, testWeightLbPerBu: 60 })
 const snapshot = createSnapshot({
   bins: createBins({ currentBu: 1200 }, {}),
@@ -53,6 +55,20 @@ describe('a void', () => {
     )
 
     expect(recentEntries.map((entry) => entry.resultingBu)).toEqual([500, 0])
+  })
+
+  test("of an older transfer updates the running balance of the other bin's entries", () => {
+    const loadOut = createLoad({ direction: 'out', bushels: 400, ledgerIndex: 90 })
+    const loadIn = createLoad({ binId: 'bin-2', bushels: 400, ledgerIndex: 1 })
+    const laterLoad = createLoad({ binId: 'bin-2', ledgerIndex: 2, resultingBu: 1600 })
+    const bins = createBins({ currentBu: 1200 }, { currentBu: 1600 })
+
+    const { recentEntries } = applyChanges(
+      createSnapshot({ bins, recentEntries: [laterLoad] }),
+      createVoidChange(linkTransferLoad(loadOut, loadIn)),
+    )
+
+    expect(recentEntries[0].resultingBu).toBe(1200)
   })
 
   test('names the later load that it would leave without stock', () => {

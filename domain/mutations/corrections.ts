@@ -61,6 +61,7 @@ function retractLoad(
   differenceBu: number,
 ): FarmState {
   const bin = requireById(state.bins, load.binId)
+  checkBalances(state.recentEntries, load, differenceBu)
   const entries = upsertEntry(state.recentEntries, {
     ...load,
     status: 'voided',
@@ -68,7 +69,6 @@ function retractLoad(
     isPending: true,
   })
   const shiftedEntries = shiftLaterBalances(entries, load, differenceBu)
-  checkBalances(shiftedEntries)
   return {
     ...setBinStock(state, mutation, bin, estimateReplay(bin, load.grainType, differenceBu)),
     recentEntries: updateEntries(shiftedEntries, ({ id }) => id === load.id, {

@@ -71,10 +71,10 @@ export function updateEntries(
 }
 
 export function linkTransferLoad(load: Truckload, counterpart: Truckload): Truckload {
-  const { id, binId, binName, bushels, affectsStock } = counterpart
+  const { id, binId, binName, ledgerIndex, bushels, resultingBu, affectsStock } = counterpart
   return {
     ...load,
     transferId: load.direction === 'out' ? load.id : id,
-    transferCounterpart: { id, binId, binName, bushels, affectsStock },
+    transferCounterpart: { id, binId, binName, ledgerIndex, bushels, resultingBu, affectsStock },
   }
 }

@@ -37,7 +37,9 @@ _counterpart = (
         _other_load.id,
         _other_load.bin_id,
         _other_bin.name.label("bin_name"),
+        _other_load.ledger_index,
         _other_load.bushels,
+        _other_load.resulting_bu,
         build_affects_stock(_other_load, _other_bin).label("affects_stock"),
     )
     .join_from(_other_load, _other_bin)

@@ -61,7 +61,9 @@ class TransferCounterpart(ResponseModel):
     id: UUID
     bin_id: UUID
     bin_name: str
+    ledger_index: int
     bushels: JsonDecimal
+    resulting_bu: JsonDecimal
     affects_stock: bool
 
 

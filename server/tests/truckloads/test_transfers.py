@@ -51,7 +51,9 @@ def test_each_load_names_its_counterpart(farm, source_id, other_bin_id):
         "id": load_in_id,
         "binId": other_bin_id,
         "binName": "Bin 2",
+        "ledgerIndex": 1,
         "bushels": 400,
+        "resultingBu": 400,
         "affectsStock": True,
     }
 
