@@ -1,11 +1,13 @@
 from typing import Annotated
-from zoneinfo import ZoneInfo, available_timezones
+from zoneinfo import ZoneInfo, available_timezones, reset_tzpath
 
 from pydantic import BeforeValidator
 
 from binstead.schemas import RequestModel
 from binstead.truckloads.schemas import TruckloadFilter
 
+# Use the locked tzdata package: the system's files can predate a change of a province's offset.
+reset_tzpath([])
 TIME_ZONE_NAMES = available_timezones()
 
 
