@@ -2,6 +2,7 @@ import Big from 'big.js'
 
 import {
   BUSHELS_PER_CUBIC_FOOT,
+  calculateCapacity,
   calculateFloorAreaFt2,
   calculateFullDepthFt,
   getDimensionFt,
@@ -45,5 +46,9 @@ export function calculateMeasuredBushels(geometry: BinGeometry, measurement: Mea
     convertLength(measurement.headspace, geometry.unit, 'ft'),
     convertLength(surfaceCone, geometry.unit, 'ft'),
   )
-  return Math.max(0, roundHalfUp(Big(volumeFt3).times(BUSHELS_PER_CUBIC_FOOT), 1))
+  const exactBushels = volumeFt3.times(BUSHELS_PER_CUBIC_FOOT)
+  const capacityBu = calculateCapacity(geometry)
+  // Capacity is in whole bushels, so a level-full bin would otherwise be a few tenths over it.
+  if (roundHalfUp(exactBushels, 0) === capacityBu) return capacityBu
+  return Math.max(0, roundHalfUp(exactBushels, 1))
 }
