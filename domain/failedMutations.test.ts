@@ -1,5 +1,9 @@
 import { createLoad, createLoadChange, createMutation } from '@/testing/factories'
-import { createCorrectionChange, createVoidChange } from '@/testing/ledgerChanges'
+import {
+  createAdjustmentChange,
+  createCorrectionChange,
+  createVoidChange,
+} from '@/testing/ledgerChanges'
 
 import { discardFailedItem, failMutation, requeueFailedItem } from './failedMutations'
 import { appendMutations } from './queue'
@@ -12,15 +16,36 @@ const CORRECTION = createMutation(
   createCorrectionChange(createLoad({ id: 'load-1' }), { id: 'load-2', bushels: 450 }),
 )
 
-function failFirstChange(changes, reason) {
+function failFirstChange(changes, reason, details = {}) {
   const mutations = changes.map(createMutation)
-  return failMutation(appendMutations([], mutations), mutations[0], { reason, message: reason })
+  const rejection = { reason, message: reason, ...details }
+  return failMutation(appendMutations([], mutations), mutations[0], rejection)
 }
 
 test('a rejected load that was already corrected is sent again as corrected', () => {
   expect(failFirstChange([LOAD, CORRECTION], 'overCapacity')).toMatchObject([
     { status: 'pending', mutation: { type: 'createLoad', body: { id: 'load-2', bushels: 450 } } },
   ])
+})
+
+test('a rejected load keeps its answer through a correction that has none', () => {
+  const load = createLoadChange({ id: 'load-1', isIncludedInAdjustment: true })
+  const correction = createCorrectionChange(CORRECTION.load, { isIncludedInAdjustment: null })
+
+  const [item] = failFirstChange([load, correction], 'subscriptionRequired')
+
+  expect(item.mutation.body.isIncludedInAdjustment).toBe(true)
+})
+
+test.each([
+  ['is dropped when the bin is already empty', 0, []],
+  ['fails when the bin has another amount', 300, ['failed']],
+])('a stale "Mark empty" %s', (_, currentBu, expectedStatuses) => {
+  const change = createAdjustmentChange({ expectedCurrentBu: 500, currentBu: 0 })
+
+  const items = failFirstChange([change], 'stockChanged', { currentBu })
+
+  expect(items.map((item) => item.status)).toEqual(expectedStatuses)
 })
 
 test('a rejected load that was already voided is dropped', () => {

@@ -11,13 +11,32 @@ import {
   type FailedItem,
   type QueueItem,
 } from './queue'
-import type { Rejection } from './rejection'
+import type { Rejection, RejectionReason } from './rejection'
+
+const FINAL_REASONS: RejectionReason[] = ['duplicateId', 'duplicateName', 'loadVoided']
+
+/** The farm already has, or has overtaken, what the mutation would save. */
+export function isFinalFailure({ rejection }: FailedItem): boolean {
+  return FINAL_REASONS.includes(rejection.reason)
+}
+
+export function canRetry(item: FailedItem): boolean {
+  return !isFinalFailure(item) && item.rejection.reason !== 'predatesAdjustment'
+}
+
+function marksEmptyBinEmpty(mutation: Mutation, { reason, currentBu }: Rejection): boolean {
+  if (mutation.type !== 'createAdjustment' || mutation.body.kind !== 'setStock') return false
+  return reason === 'stockChanged' && currentBu === 0 && mutation.body.currentBu === 0
+}
 
 export function failMutation(
   items: QueueItem[],
   mutation: Mutation,
   rejection: Rejection,
 ): QueueItem[] {
+  // Confirming it later would erase the grain that has gone in since.
+  if (marksEmptyBinEmpty(mutation, rejection)) return removeMutations(items, [mutation])
+
   // After these two rejections the entity exists, so what refers to it can still be saved.
   const entityExists = rejection.reason === 'duplicateId' || rejection.reason === 'duplicateName'
   const pendingMutations = getPendingItems(items).map((item) => item.mutation)

@@ -1,6 +1,7 @@
 import { getAvailableBu, getTestWeight } from './bins'
 import { requireById } from './collections'
 import { subtractDecimals } from './decimal'
+import { createInclusionAnswer } from './inclusion'
 import { MAX_NOTE_LENGTH } from './limits'
 import { calculateBushels, getScaleTicket, type LoadAmount } from './loadAmount'
 import type { ChangeOf } from './mutations/types'
@@ -19,15 +20,17 @@ export type LoadDraft = Pick<
 
 export type LoadIds = { loadId: string; overflowLoadId: string }
 
-function addTestWeight(
-  state: FarmState,
-  draft: LoadDraft,
-  storedTestWeight?: number | null,
-): LoadAmount {
+/** The load that a draft corrects, edits or logs again. */
+type OriginalLoad = Pick<Truckload, 'binId' | 'grainType'> & Pick<LoadAmount, 'testWeightLbPerBu'>
+
+/** The bin's test weight can have been reset since `original` was weighed. */
+function addTestWeight(state: FarmState, draft: LoadDraft, original?: OriginalLoad): LoadAmount {
   if (!getScaleTicket(draft.amount)) return draft.amount
   const bin = requireById(state.bins, draft.binId)
+  const isSameGrain = original?.binId === bin.id && original.grainType === draft.grainType
+  const originalTestWeight = isSameGrain ? original.testWeightLbPerBu : null
   const testWeightLbPerBu =
-    storedTestWeight ?? getTestWeight(bin, draft.grainType, state.grainTypes)
+    originalTestWeight ?? getTestWeight(bin, draft.grainType, state.grainTypes)
   return { ...draft.amount, testWeightLbPerBu }
 }
 
@@ -47,10 +50,15 @@ export function createLoadChanges(
   state: FarmState,
   ids: LoadIds,
   draft: LoadDraft,
+  original?: OriginalLoad,
 ): ChangeOf<'createLoad'>[] {
   const { binId, overflowBinId, amount: _amount, ...fields } = draft
-  const body = { ...fields, occurredAt: draft.occurredAt ?? new Date().toISOString() }
-  const amount = addTestWeight(state, draft)
+  const body = {
+    ...fields,
+    ...createInclusionAnswer(draft.isIncludedInAdjustment, state.bins, [binId, overflowBinId]),
+    occurredAt: draft.occurredAt ?? new Date().toISOString(),
+  }
+  const amount = addTestWeight(state, draft, original)
   const availableBu = getAvailableBu(requireById(state.bins, binId))
   const overflowBu = subtractDecimals(calculateBushels(amount), availableBu)
   if (overflowBinId === null || overflowBu <= 0 || availableBu === 0) {
@@ -75,8 +83,13 @@ export function createCorrectionChange(
   draft: LoadDraft,
 ): ChangeOf<'correctLoad'> {
   const { moisturePct, ticketNo, counterparty, note } = draft
-  const amount = addTestWeight(state, draft, load.testWeightLbPerBu)
+  const amount = addTestWeight(state, draft, load)
   const occurredAt = draft.occurredAt ?? load.occurredAt
   const details = { moisturePct, ticketNo, counterparty, note, occurredAt }
-  return { type: 'correctLoad', load, body: { id: replacementId, ...amount, ...details } }
+  const answer = createInclusionAnswer(draft.isIncludedInAdjustment, state.bins, [load.binId])
+  return {
+    type: 'correctLoad',
+    load,
+    body: { id: replacementId, ...amount, ...details, ...answer },
+  }
 }

@@ -53,7 +53,10 @@ const TEXT_BY_REASON: Record<
     "The bin's amount was set after the time of this load.",
   ],
   binEmpty: ['The bin is empty', 'Set an amount before its moisture.'],
-  loadVoided: ['This load is already voided', 'Someone voided or corrected it first.'],
+  loadVoided: ({ conflictingLoadId }) =>
+    conflictingLoadId
+      ? ['Someone corrected this load first', 'Open the corrected load to void or change it.']
+      : ['This load is already voided', 'Someone voided it first.'],
   transferNotCorrectable: ["A move can't be corrected", 'Void it and move the grain again.'],
 
   // Yards, bins and grain types

@@ -1,10 +1,11 @@
 import { checkUnusedId, findById, replaceById, requireById } from '../collections'
 import { subtractDecimals, sumDecimals } from '../decimal'
 import { isTruckload } from '../entries'
+import { resolveAffectsStock } from '../inclusion'
 import { calculateBushels, getScaleTicket, NO_WEIGHTS } from '../loadAmount'
 import { throwRejection } from '../rejection'
 import { estimateReplay, getSignedBushels } from '../stock'
-import type { FarmState, LedgerEntry, Truckload } from '../types'
+import type { Bin, FarmState, LedgerEntry, Truckload } from '../types'
 import { checkBalances, shiftLaterBalances } from './balances'
 import { setBinStock } from './bins'
 import { linkTransferLoad, normalizeTicketText, updateEntries } from './pendingEntries'
@@ -27,7 +28,10 @@ function requireActiveLoad(state: FarmState, carriedLoad: Truckload): Truckload 
     findById(state.recentEntries.filter(isTruckload), carriedLoad.id) ??
     refreshCarriedLoad(state, carriedLoad)
   if (load.status === 'voided') {
-    throwRejection('loadVoided', `Load ${load.id} is voided`, { binId: load.binId })
+    throwRejection('loadVoided', `Load ${load.id} is voided`, {
+      binId: load.binId,
+      conflictingLoadId: load.replacedById ?? undefined,
+    })
   }
   return load
 }
@@ -85,16 +89,23 @@ export function voidLoad(state: FarmState, mutation: MutationOf<'voidLoad'>): Fa
 }
 
 /** An omitted field keeps the original's value. A new amount replaces all of the weights. */
-function mergeCorrection(load: Truckload, { body }: MutationOf<'correctLoad'>): Truckload {
+function mergeCorrection(
+  bin: Bin,
+  load: Truckload,
+  { body }: MutationOf<'correctLoad'>,
+): Truckload {
   const hasAmount = typeof body.bushels === 'number' || getScaleTicket(body) !== null
   const { bushels, grossLb, tareLb, netLb, grossKg, tareKg, netKg } = hasAmount
     ? { ...NO_WEIGHTS, ...body }
     : load
   const fields = { ...load, ...body, grossLb, tareLb, netLb, grossKg, tareKg, netKg }
+  const keepsTime = Date.parse(fields.occurredAt) === Date.parse(load.occurredAt)
   return {
     ...fields,
     ...normalizeTicketText(fields),
     bushels: calculateBushels({ ...fields, bushels }),
+    affectsStock:
+      load.affectsStock && (keepsTime || resolveAffectsStock(bin, fields.occurredAt, body)),
   }
 }
 
@@ -102,7 +113,7 @@ export function correctLoad(state: FarmState, mutation: MutationOf<'correctLoad'
   checkUnusedId(state.recentEntries, mutation.body.id)
   const load = requireActiveLoad(state, mutation.load)
   if (load.transferId) throwRejection('transferNotCorrectable', `Load ${load.id} is in a transfer`)
-  const correctedLoad = mergeCorrection(load, mutation)
+  const correctedLoad = mergeCorrection(requireById(state.bins, load.binId), load, mutation)
   const differenceBu = subtractDecimals(getStockEffectBu(correctedLoad), getStockEffectBu(load))
   const replacement: Truckload = {
     ...correctedLoad,

@@ -45,7 +45,7 @@ function getReferencedKeys(mutation: Mutation): (string | null | undefined)[] {
     case 'createLoad':
       return [mutation.binId, 'grainType' in mutation.body ? mutation.body.grainType : null]
     case 'createTransfer':
-      return [mutation.binId, mutation.body.destinationBinId]
+      return [mutation.binId, mutation.body.destinationBinId, mutation.body.grainType]
     case 'voidLoad':
     case 'correctLoad':
       return [mutation.load.id]

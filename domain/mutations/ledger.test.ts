@@ -88,6 +88,7 @@ describe('a transfer', () => {
   test.each([
     ['into its source', { destinationBinId: 'bin-1' }, { field: 'destinationBinId' }],
     ['above the stock', { bushels: 1100 }, { binId: 'bin-1', shortfallBu: 100 }],
+    ['of another grain', { grainType: 'corn' }, { binId: 'bin-1', reason: 'grainMismatch' }],
     ['above the capacity', { destinationBinId: 'bin-3' }, { binId: 'bin-3', overflowBu: 300 }],
   ])('%s is rejected', (_, body, expected) => {
     expect(getRejection(snapshot, createTransferChange(body))).toMatchObject(expected)

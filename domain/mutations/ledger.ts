@@ -1,6 +1,7 @@
 import { checkUnusedId, requireById } from '../collections'
 import { isTruckload } from '../entries'
 import { resolveGrainName } from '../grainTypes'
+import { resolveAffectsStock } from '../inclusion'
 import { calculateBushels } from '../loadAmount'
 import { throwRejection } from '../rejection'
 import { calculateDriedBushels } from '../shrink'
@@ -16,25 +17,6 @@ import {
 } from './pendingEntries'
 import type { Mutation, MutationOf } from './types'
 
-type LoadMutation = MutationOf<'createLoad' | 'createTransfer'>
-
-function precedesTime(occurredAt: string, time: string | null): boolean {
-  return time !== null && Date.parse(occurredAt) < Date.parse(time)
-}
-
-/** A load dated before the bin's latest `setStock` may already be part of that amount. */
-function resolveAffectsStock(bin: Bin, { body }: LoadMutation): boolean {
-  const { occurredAt, isIncludedInAdjustment = null } = body
-  if (isIncludedInAdjustment === null && precedesTime(occurredAt, bin.lastSetStockAt)) {
-    throwRejection(
-      'predatesAdjustment',
-      `occurredAt ${occurredAt} precedes lastSetStockAt ${bin.lastSetStockAt}`,
-      { binId: bin.id },
-    )
-  }
-  return !(isIncludedInAdjustment && precedesTime(occurredAt, bin.lastSetStockClientTime))
-}
-
 function appendLoad(state: FarmState, mutation: Mutation, bin: Bin, load: Truckload): FarmState {
   const stock = load.affectsStock ? applyTruckload(bin, load) : bin
   return {
@@ -46,12 +28,12 @@ function appendLoad(state: FarmState, mutation: Mutation, bin: Bin, load: Truckl
 export function createLoad(state: FarmState, mutation: MutationOf<'createLoad'>): FarmState {
   checkUnusedId(state.recentEntries, mutation.body.id)
   const bin = requireById(state.bins, mutation.binId)
-  const { isIncludedInAdjustment, ...fields } = mutation.body
+  const { isIncludedInAdjustment, answeredSetStockTimes, ...fields } = mutation.body
   const load = createPendingLoad(mutation, bin, {
     ...fields,
     bushels: calculateBushels(fields),
     grainType: resolveGrainName(state.grainTypes, fields.grainType),
-    affectsStock: resolveAffectsStock(bin, mutation),
+    affectsStock: resolveAffectsStock(bin, fields.occurredAt, mutation.body),
   })
   return appendLoad(state, mutation, bin, load)
 }
@@ -79,10 +61,10 @@ export function createTransfer(
       field: 'destinationBinId',
     })
   }
-  const affectsSource = resolveAffectsStock(source, mutation)
-  const { grainType, moisturePct } = affectsSource
-    ? source
-    : (findGrainBeforeSetStock(state, source) ?? source)
+  const affectsSource = resolveAffectsStock(source, occurredAt, mutation.body)
+  const grain = affectsSource ? source : (findGrainBeforeSetStock(state, source) ?? source)
+  const { moisturePct } = grain
+  const grainType = mutation.body.grainType ?? grain.grainType
   if (grainType === null) {
     throwRejection('insufficientStock', `Bin ${source.id} is empty`, {
       binId: source.id,
@@ -109,7 +91,7 @@ export function createTransfer(
         : calculateDriedBushels({ bushels, moisturePct, targetMoisturePct }),
     moisturePct: targetMoisturePct ?? moisturePct,
     occurredAt,
-    affectsStock: resolveAffectsStock(destination, mutation),
+    affectsStock: resolveAffectsStock(destination, occurredAt, mutation.body),
   })
   const stateAfterLoadOut = appendLoad(state, mutation, source, linkTransferLoad(loadOut, loadIn))
   return appendLoad(stateAfterLoadOut, mutation, destination, linkTransferLoad(loadIn, loadOut))

@@ -14,10 +14,13 @@ export function mergeAmendment(rejected: Mutation, amendment: Amendment): Mutati
   const { direction, grainType, occurredAt, moisturePct, ticketNo, note, counterparty } =
     rejected.body
   const details = { direction, grainType, occurredAt, moisturePct, ticketNo, note, counterparty }
-  const { isIncludedInAdjustment } = rejected.body
+  const isAnsweredAgain = typeof amendment.body.isIncludedInAdjustment === 'boolean'
+  const { isIncludedInAdjustment, answeredSetStockTimes } = isAnsweredAgain
+    ? amendment.body
+    : rejected.body
   return {
     ...rejected,
     id: amendment.id,
-    body: { ...details, isIncludedInAdjustment, ...amendment.body },
+    body: { ...details, ...amendment.body, isIncludedInAdjustment, answeredSetStockTimes },
   }
 }

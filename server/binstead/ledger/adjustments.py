@@ -10,7 +10,7 @@ from binstead.errors import ApiError, InvalidFieldError
 from binstead.farms.access import Actor
 from binstead.ledger.models import LedgerEntryRecord
 from binstead.ledger.queries import fetch_entry
-from binstead.ledger.schemas import Adjustment, SetMoistureCreate, SetStockCreate
+from binstead.ledger.schemas import Adjustment, InclusionAnswer, SetMoistureCreate, SetStockCreate
 from binstead.ledger.service import append_entry, resolve_entry_target
 from binstead.ledger.stock import EMPTY_STOCK, Stock
 
@@ -40,20 +40,22 @@ def create_adjustment(
 
 
 def resolve_adjustment_inclusion(
-    bin_record: BinRecord, occurred_at: datetime, is_included: bool | None
+    bin_record: BinRecord, occurred_at: datetime, answer: InclusionAnswer
 ) -> bool:
-    """Return whether the bin's latest setStock already counts a load.
+    """Return whether the bin's latest setStock counts a load whose request has `occurred_at`."""
+    adjusted_at, client_time = bin_record.last_set_stock_at, bin_record.last_set_stock_client_time
+    if adjusted_at is None or client_time is None:
+        return False
+    if answer.is_included_in_adjustment:
+        # Clamping sorts future times by their arrival, so only the clients' times give the order.
+        return occurred_at < client_time
 
-    `occurred_at` and `is_included` are the request's occurredAt and isIncludedInAdjustment.
-    """
-    adjusted_at = bin_record.last_set_stock_at
-    if is_included is None and adjusted_at is not None and occurred_at < adjusted_at:
+    answered_times = answer.answered_set_stock_times
+    is_stale = answered_times is not None and client_time not in answered_times
+    if (answer.is_included_in_adjustment is None or is_stale) and occurred_at < adjusted_at:
         message = f"occurredAt precedes the bin's setStock of {adjusted_at.isoformat()}"
         raise ApiError("predatesAdjustment", message, bin_id=bin_record.id)
-
-    # Clamping sorts future times by their arrival, so only the clients' times give the order.
-    client_time = bin_record.last_set_stock_client_time
-    return is_included is True and client_time is not None and occurred_at < client_time
+    return False
 
 
 def _resolve_set_stock(

@@ -35,6 +35,21 @@ class AdjustmentCreate(RootModel[SetStockCreate | SetMoistureCreate]):
     root: SetStockCreate | SetMoistureCreate = Field(discriminator="kind")
 
 
+class InclusionAnswer(RequestModel):
+    """Whether a bin's latest setStock already counts a load that is dated before it."""
+
+    is_included_in_adjustment: bool | None = None
+    answered_set_stock_times: list[OccurredAt] | None = Field(
+        default=None,
+        max_length=2,
+        description="Each bin's lastSetStockClientTime when the user answered. If given,"
+        " isIncludedInAdjustment false applies to no other setStock.",
+    )
+
+
+ANSWER_FIELDS = set(InclusionAnswer.model_fields)
+
+
 class PageQuery(RequestModel):
     cursor: UUID | None = Field(default=None, description="The previous page's nextCursor.")
     limit: int = Field(default=50, ge=1, le=200)

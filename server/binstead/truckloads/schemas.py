@@ -14,7 +14,7 @@ from binstead.fields import (
     TestWeight,
     Timestamp,
 )
-from binstead.ledger.schemas import Direction, PageQuery, Truckload
+from binstead.ledger.schemas import Direction, InclusionAnswer, PageQuery, Truckload
 from binstead.schemas import RequestModel, ResponseModel
 
 
@@ -34,7 +34,7 @@ class TicketFields(RequestModel):
     counterparty: ShortText = None
 
 
-class TruckloadCreate(TicketFields):
+class TruckloadCreate(TicketFields, InclusionAnswer):
     """The amount is bushels, a gross and tare, or a net. A weight needs testWeightLbPerBu."""
 
     id: UUID
@@ -42,14 +42,13 @@ class TruckloadCreate(TicketFields):
     grain_type: Name
     occurred_at: OccurredAt
     note: Note = ""
-    is_included_in_adjustment: bool | None = None
 
 
 class TruckloadVoid(RequestModel):
     void_reason: Annotated[Note, Field(min_length=1)]
 
 
-class TruckloadCorrection(TicketFields):
+class TruckloadCorrection(TicketFields, InclusionAnswer):
     """`id` is the replacement's. An omitted field keeps the original's value."""
 
     id: UUID
@@ -57,16 +56,16 @@ class TruckloadCorrection(TicketFields):
     note: Note | MISSING = MISSING
 
 
-class TransferCreate(RequestModel):
+class TransferCreate(InclusionAnswer):
     """`id` identifies both the transfer and its out-load."""
 
     id: UUID
     destination_load_id: UUID | None = None
     destination_bin_id: UUID
     bushels: PositiveQuantity
+    grain_type: Name | None = Field(default=None, description="Defaults to the source's grain.")
     target_moisture_pct: MoisturePct | None = None
     occurred_at: OccurredAt
-    is_included_in_adjustment: bool | None = None
 
 
 class Transfer(ResponseModel):

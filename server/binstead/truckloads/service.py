@@ -1,6 +1,7 @@
 from dataclasses import replace
 from uuid import UUID
 
+from pydantic import MISSING
 from sqlalchemy import select
 
 from binstead.bins.models import BinRecord
@@ -11,7 +12,7 @@ from binstead.farms.resources import assign_fields, check_id_unused, get_resourc
 from binstead.ledger.adjustments import resolve_adjustment_inclusion
 from binstead.ledger.models import LedgerEntryRecord
 from binstead.ledger.queries import fetch_entry
-from binstead.ledger.schemas import LOAD_KIND_BY_DIRECTION, Truckload
+from binstead.ledger.schemas import ANSWER_FIELDS, LOAD_KIND_BY_DIRECTION, Truckload
 from binstead.ledger.service import append_entry, replay_ledger, resolve_entry_target
 from binstead.truckloads.amounts import AMOUNT_FIELDS, WEIGHT_FIELDS, calculate_bushels
 from binstead.truckloads.schemas import TruckloadCorrection, TruckloadCreate, TruckloadVoid
@@ -29,9 +30,7 @@ def create_truckload(actor: Actor, bin_id: UUID, request: TruckloadCreate) -> Tr
     )
     bin_record, grain_type = resolve_entry_target(actor, bin_id, request.id, request.grain_type)
     load = LedgerEntryRecord(
-        **request.model_dump(
-            exclude={"direction", "bushels", "grain_type", "is_included_in_adjustment"}
-        ),
+        **request.model_dump(exclude={"direction", "bushels", "grain_type", *ANSWER_FIELDS}),
         farm_id=actor.farm_id,
         bin_id=bin_id,
         logged_by=actor.user_id,
@@ -39,7 +38,7 @@ def create_truckload(actor: Actor, bin_id: UUID, request: TruckloadCreate) -> Tr
         bushels=bushels,
         grain_type=grain_type,
         is_included_in_adjustment=resolve_adjustment_inclusion(
-            bin_record, request.occurred_at, request.is_included_in_adjustment
+            bin_record, request.occurred_at, request
         ),
     )
     append_entry(actor, bin_record, load)
@@ -90,7 +89,12 @@ def _get_load(farm_id: UUID, load_id: UUID) -> LedgerEntryRecord:
 
 def _void_load(actor: Actor, load: LedgerEntryRecord, void_reason: str) -> None:
     if load.status == "voided":
-        raise ApiError("loadVoided", f"load {load.id} is already voided", bin_id=load.bin_id)
+        raise ApiError(
+            "loadVoided",
+            f"load {load.id} is already voided",
+            bin_id=load.bin_id,
+            conflicting_load_id=load.replaced_by_id,
+        )
     bin_record = get_resource(BinRecord, actor.farm_id, load.bin_id)
     load.status = "voided"
     load.void_reason = void_reason
@@ -100,9 +104,10 @@ def _void_load(actor: Actor, load: LedgerEntryRecord, void_reason: str) -> None:
 def _build_replacement(
     actor: Actor, original: LedgerEntryRecord, request: TruckloadCorrection
 ) -> LedgerEntryRecord:
-    changes = request.model_dump(exclude_unset=True, exclude=AMOUNT_FIELDS)
+    changes = request.model_dump(exclude_unset=True, exclude=AMOUNT_FIELDS | ANSWER_FIELDS)
     replacement = replace(original, logged_by=actor.user_id, **changes)
     replacement.ledger_index = original.ledger_index
+    replacement.is_included_in_adjustment = _resolve_replacement_inclusion(original, request)
 
     amount = request.model_dump(include=AMOUNT_FIELDS)
     if all(value is None for value in amount.values()):
@@ -112,3 +117,16 @@ def _build_replacement(
     assign_fields(replacement, amount)
     replacement.bushels = calculate_bushels(amount, replacement.test_weight_lb_per_bu)
     return replacement
+
+
+def _resolve_replacement_inclusion(
+    original: LedgerEntryRecord, request: TruckloadCorrection
+) -> bool:
+    """A new time can date a load that affects the stock before the bin's latest setStock."""
+    occurred_at = request.occurred_at
+    if occurred_at is MISSING or occurred_at == original.occurred_at:
+        return original.is_included_in_adjustment
+    if not fetch_entry(Truckload, original.id).affects_stock:
+        return original.is_included_in_adjustment
+    bin_record = get_resource(BinRecord, original.farm_id, original.bin_id)
+    return resolve_adjustment_inclusion(bin_record, occurred_at, request)

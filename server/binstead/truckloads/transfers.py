@@ -30,10 +30,8 @@ def create_transfer(actor: Actor, source_bin_id: UUID, request: TransferCreate) 
 
 
 def _append_load_out(actor: Actor, bin_id: UUID, request: TransferCreate) -> LedgerEntryRecord:
-    source, _ = resolve_entry_target(actor, bin_id, request.id)
-    is_included = resolve_adjustment_inclusion(
-        source, request.occurred_at, request.is_included_in_adjustment
-    )
+    source, grain_type = resolve_entry_target(actor, bin_id, request.id, request.grain_type)
+    is_included = resolve_adjustment_inclusion(source, request.occurred_at, request)
     stock = _get_source_stock(source, request.bushels, is_included)
     load_out = LedgerEntryRecord(
         id=request.id,
@@ -44,7 +42,7 @@ def _append_load_out(actor: Actor, bin_id: UUID, request: TransferCreate) -> Led
         kind="loadOut",
         occurred_at=request.occurred_at,
         bushels=request.bushels,
-        grain_type=stock.grain_type,
+        grain_type=grain_type or stock.grain_type,
         moisture_pct=stock.moisture_pct,
         is_included_in_adjustment=is_included,
     )
@@ -61,7 +59,7 @@ def _append_load_in(
     )
     load_in = replace(load_out, id=load_id, bin_id=destination.id, kind="loadIn")
     load_in.is_included_in_adjustment = resolve_adjustment_inclusion(
-        destination, request.occurred_at, request.is_included_in_adjustment
+        destination, request.occurred_at, request
     )
     if request.target_moisture_pct is not None:
         load_in.moisture_pct = request.target_moisture_pct

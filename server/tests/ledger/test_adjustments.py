@@ -68,3 +68,22 @@ def test_adjustment_from_a_fast_clock_does_not_block_a_later_load(farm, bin_id):
     farm.create_set_stock(bin_id, currentBu=1000, occurredAt="9999-12-31T23:59:59-12:00")
 
     assert farm.post_load(bin_id).status_code == 201
+
+
+@pytest.mark.parametrize(
+    ("answered_time", "expected_reason"),
+    [("2020-09-01T18:00:00.000Z", None), ("2020-09-01T12:00:00Z", "predatesAdjustment")],
+)
+def test_exclusion_applies_only_to_the_answered_adjustment(
+    farm, bin_id, answered_time, expected_reason
+):
+    farm.create_set_stock(bin_id, currentBu=8800, occurredAt="2020-09-01T18:00:00Z")
+
+    response = farm.post_load(
+        bin_id,
+        occurredAt="2020-09-01T10:00:00Z",
+        isIncludedInAdjustment=False,
+        answeredSetStockTimes=[answered_time],
+    )
+
+    assert response.json.get("reason") == expected_reason

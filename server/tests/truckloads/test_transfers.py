@@ -84,6 +84,12 @@ def test_empty_source_reports_the_shortfall(farm, bin_id, other_bin_id):
     assert pick_fields(response.json, expected) == expected
 
 
+def test_source_must_hold_the_requested_grain(farm, source_id, other_bin_id):
+    error = farm.post_transfer(source_id, other_bin_id, grainType="wheat").json
+
+    assert (error["reason"], error["binId"]) == ("grainMismatch", source_id)
+
+
 def test_destination_must_differ_from_the_source(farm, source_id):
     assert get_invalid_field(farm.post_transfer(source_id, source_id)) == "destinationBinId"
 
