@@ -14,14 +14,21 @@ import { SectionHeader } from '@/components/ui/SectionHeader'
 import { useAction } from '@/hooks/useAction'
 import { useSyncStatus } from '@/hooks/useSyncStatus'
 import { syncAccount } from '@/store/sync/runner'
+import { formatCount } from '@/utils/formatText'
 
 export function SyncQueueScreen(): ReactNode {
   const { pendingItems, failedItems, summary } = useSyncStatus()
   const sync = useAction(syncAccount)
+  const hasOnlyFailures = failedItems.length > 0 && pendingItems.length === 0
 
   return (
     <Screen>
-      <ScreenHeader title="Unsent work" subtitle={summary} />
+      <ScreenHeader
+        title="Unsent work"
+        subtitle={
+          hasOnlyFailures ? `${formatCount(failedItems.length, 'change')} to review` : summary
+        }
+      />
       <ScreenContent onRefresh={syncAccount}>
         {failedItems.length > 0 && <SectionHeader title="Failed" />}
         {failedItems.map((item) => (

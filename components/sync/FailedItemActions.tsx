@@ -38,6 +38,8 @@ export function FailedItemActions({
   })
   const isFinal = FINAL_REASONS.includes(rejection.reason)
   const needsAnswer = rejection.reason === 'predatesAdjustment'
+  // A retry sends the same body, which gets the same rejection in both cases.
+  const canRetry = !needsAnswer && rejection.reason !== 'stockChanged'
 
   async function discardMutation(): Promise<void> {
     const heldNote = 'The changes held with it go too, but its loads stay here for you to edit.'
@@ -76,8 +78,15 @@ export function FailedItemActions({
         <InclusionAnswers onAnswer={(isIncluded) => action.run(() => answerIncluded(isIncluded))} />
       )}
       <View style={styles.row}>
-        {editMutation && <Button {...buttonProps} label="Edit" onPress={editMutation} />}
-        {!needsAnswer && (
+        {editMutation && (
+          <Button
+            {...buttonProps}
+            label="Edit"
+            variant={needsAnswer ? 'secondary' : 'primary'}
+            onPress={editMutation}
+          />
+        )}
+        {canRetry && (
           <Button
             {...buttonProps}
             label="Retry"

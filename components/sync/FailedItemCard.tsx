@@ -1,9 +1,12 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '@/components/ui/AppText'
+import { ListRow } from '@/components/ui/ListRow'
 import { Notice } from '@/components/ui/Notice'
+import { Colors } from '@/constants/colors'
+import { Radius, Spacing } from '@/constants/layout'
 import type { FailedItem } from '@/domain/queue'
 import { useCachedFarm } from '@/hooks/useCachedFarms'
 import { useNow } from '@/hooks/useNow'
@@ -21,24 +24,29 @@ export function FailedItemCard({ item }: { item: FailedItem }): ReactNode {
   const now = useNow()
   const summary = describeMutation(mutation, state?.bins ?? [])
   const cause = describeRejection(rejection)
+  const isCauseInTitle = rejection.reason === 'stockChanged'
 
   return (
     <Notice
       tone={rejection.reason === 'duplicateId' ? 'info' : 'danger'}
       icon={TriangleAlert}
       title={describeFailure(mutation, rejection)}
-      message={joinDetails([state?.farm.name, formatDayAndTime(mutation.createdAt, now)])}
     >
-      <View>
-        <AppText variant="row">{summary}</AppText>
-        <AppText>{cause.title}</AppText>
+      <View style={styles.summary}>
+        <ListRow
+          title={summary}
+          subtitle={joinDetails([state?.farm.name, formatDayAndTime(mutation.createdAt, now)])}
+        />
+      </View>
+      <View style={styles.cause}>
+        {!isCauseInTitle && <AppText variant="control">{cause.title}</AppText>}
         <AppText variant="caption">{cause.message}</AppText>
         {rejection.conflictingLoadId !== undefined && (
           <ConflictingLoad loadId={rejection.conflictingLoadId} />
         )}
         {dependents.length > 0 && (
           <AppText variant="caption">
-            Held with it: {formatCount(dependents.length, 'later change')}.
+            This also holds back {formatCount(dependents.length, 'later change')}.
           </AppText>
         )}
       </View>
@@ -46,3 +54,12 @@ export function FailedItemCard({ item }: { item: FailedItem }): ReactNode {
     </Notice>
   )
 }
+
+const styles = StyleSheet.create({
+  summary: {
+    paddingHorizontal: Spacing.md,
+    borderRadius: Radius.field,
+    backgroundColor: Colors.card,
+  },
+  cause: { gap: Spacing.xs, paddingHorizontal: Spacing.md, paddingVertical: Spacing.xs },
+})
