@@ -9,6 +9,7 @@ import {
   createAmountChange,
   createAmountValues,
 } from '@/components/bins/adjustment/amountForm'
+import { StockChangeSummary } from '@/components/bins/adjustment/StockChangeSummary'
 import { StockNotices } from '@/components/bins/adjustment/StockNotices'
 import { BinSummaryCard } from '@/components/bins/BinSummaryCard'
 import { FormScreen } from '@/components/form/FormScreen'
@@ -58,6 +59,7 @@ export function BinAmountScreen({ route }: ScreenProps<'BinAmount'>): ReactNode 
       saveLabel="Save amount"
       submission={submission}
       rejection={preview.rejection}
+      footerNote={<StockChangeSummary bin={bin} expectedBu={draft.expectedCurrentBu} />}
     >
       <BinSummaryCard bin={bin} plannedBin={preview.findBin(binId)} />
       <Card>
@@ -66,9 +68,7 @@ export function BinAmountScreen({ route }: ScreenProps<'BinAmount'>): ReactNode 
           name="currentBu"
           label={isBeforeLoad ? 'Amount without this load' : 'Amount in the bin'}
           unit="bu"
-          hint={
-            isBeforeLoad ? 'Count every other load, but not this one. You save it next.' : undefined
-          }
+          hint={isBeforeLoad ? 'Count all loads except this one. You save it next.' : undefined}
           isInvalid={preview.rejection !== undefined}
           autoFocus={!failedBody}
         />

@@ -10,6 +10,7 @@ import {
   type MeasurementValues,
 } from '@/components/bins/adjustment/measurementForm'
 import { MeasurementHero } from '@/components/bins/adjustment/MeasurementHero'
+import { StockChangeSummary } from '@/components/bins/adjustment/StockChangeSummary'
 import { StockNotices } from '@/components/bins/adjustment/StockNotices'
 import { AS_USER_EDIT, createResolver } from '@/components/form/createResolver'
 import { FormScreen } from '@/components/form/FormScreen'
@@ -61,6 +62,7 @@ export function BinMeasureScreen({ route }: ScreenProps<'BinMeasure'>): ReactNod
       saveLabel="Save as the bin's amount"
       submission={submission}
       rejection={preview.rejection}
+      footerNote={<StockChangeSummary bin={bin} expectedBu={expectedBu} />}
     >
       <MeasurementHero bin={bin} measuredBin={preview.findBin(bin.id)} measurement={measurement} />
       <Card>

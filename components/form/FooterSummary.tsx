@@ -8,11 +8,11 @@ import { useScreenSize } from '@/hooks/useScreenSize'
 
 type Props = { text?: string; isError?: boolean }
 
-/** Repeats a form's live result above Save when the keyboard or a short screen hides it. */
+/** Repeats a form's result above Save when the keyboard, a short screen or large text hides it. */
 export function FooterSummary({ text, isError = false }: Props): ReactNode {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
-  const { isShort } = useScreenSize()
-  if (!text || !(isKeyboardVisible || isShort)) return null
+  const { isShort, isNarrow } = useScreenSize()
+  if (!text || !(isKeyboardVisible || isShort || isNarrow)) return null
 
   return (
     <AppText

@@ -1,4 +1,4 @@
-import History from 'lucide-react-native/icons/clock'
+import Clock from 'lucide-react-native/icons/clock'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactNode } from 'react'
 
@@ -45,7 +45,7 @@ export function StockNotices({ bin, expectedBu, rejection }: Props): ReactNode {
       {hasChanged && (
         <Notice
           tone="warning"
-          icon={History}
+          icon={Clock}
           title="The bin's amount has changed"
           message={`The book went from ${formatBushels(expectedBu)} to ${formatBushels(bin.currentBu)}. Check that your amount allows for what was logged since.`}
         />
