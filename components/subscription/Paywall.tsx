@@ -31,7 +31,7 @@ export function Paywall({ reason }: Props): ReactNode {
         <View style={styles.closeButton}>
           <IconButton label="Close" icon={X} onPress={() => navigation.goBack()} />
         </View>
-        <ScreenContent>
+        <ScreenContent isCentered>
           <BinGroupDrawing height={isShort ? 64 : 140} />
           <View style={styles.heading}>
             <AppText variant="overline" align="center">

@@ -9,10 +9,10 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh'
 // Keeps the focused field and its error above a `ScreenFooter` that rides on the keyboard.
 const KEYBOARD_CLEARANCE = 2 * Size.button + Spacing.xl
 
-type Props = { onRefresh?: () => Promise<unknown>; children: ReactNode }
+type Props = { isCentered?: boolean; onRefresh?: () => Promise<unknown>; children: ReactNode }
 
 /** The scrolling body of a screen. */
-export function ScreenContent({ onRefresh, children }: Props): ReactNode {
+export function ScreenContent({ isCentered = false, onRefresh, children }: Props): ReactNode {
   const padding = useContentPadding()
   const refreshProps = usePullToRefresh(onRefresh)
 
@@ -21,7 +21,7 @@ export function ScreenContent({ onRefresh, children }: Props): ReactNode {
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
-      contentContainerStyle={[styles.content, padding]}
+      contentContainerStyle={[styles.content, isCentered && styles.centered, padding]}
     >
       {children}
     </KeyboardAwareScrollView>
@@ -30,4 +30,5 @@ export function ScreenContent({ onRefresh, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   content: { gap: Spacing.md },
+  centered: { flexGrow: 1, justifyContent: 'center' },
 })
