@@ -14,6 +14,7 @@ import { getAvailableBu, getFillFraction, getFillPct } from '@/domain/bins'
 import { canEdit } from '@/domain/permissions'
 import { calculateStorageTotal, roundFarmTotal } from '@/domain/totals'
 import { useFarm } from '@/hooks/useFarm'
+import { useScreenSize } from '@/hooks/useScreenSize'
 import { formatBushels } from '@/utils/formatNumber'
 
 import { RepeatLoadButton } from './RepeatLoadButton'
@@ -21,6 +22,7 @@ import { RepeatLoadButton } from './RepeatLoadButton'
 export function StorageHero(): ReactNode {
   const navigation = useNavigation()
   const { farm, bins, permissions } = useFarm()
+  const { isNarrow } = useScreenSize()
   const total = calculateStorageTotal(bins)
   const canLogLoads = canEdit(permissions)
 
@@ -36,7 +38,7 @@ export function StorageHero(): ReactNode {
         {canLogLoads && (
           <Button
             label="New load"
-            icon={Plus}
+            icon={isNarrow ? undefined : Plus}
             variant="lime"
             isCompact
             style={styles.button}

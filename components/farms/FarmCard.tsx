@@ -33,8 +33,10 @@ export function FarmCard({ state, onPress }: { state: FarmState; onPress: () => 
           <AppText variant="section" style={styles.name}>
             {farm.name}
           </AppText>
-          {permissions.isReadOnly && <Badge label="Read-only" tone="warning" />}
-          <RoleBadge role={permissions.role} />
+          <View style={styles.badges}>
+            {permissions.isReadOnly && <Badge label="Read-only" tone="warning" />}
+            <RoleBadge role={permissions.role} />
+          </View>
         </View>
         <SplitRow>
           <BushelFigure bushels={roundFarmTotal(total.currentBu)} />
@@ -51,6 +53,12 @@ export function FarmCard({ state, onPress }: { state: FarmState; onPress: () => 
 
 const styles = StyleSheet.create({
   card: { gap: 6 },
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: Spacing.sm },
-  name: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: Spacing.sm,
+  },
+  name: { flexBasis: '45%', flexGrow: 1 },
+  badges: { flexDirection: 'row', gap: Spacing.xs },
 })

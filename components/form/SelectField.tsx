@@ -1,12 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '@/components/ui/AppText'
 import { PressableScale } from '@/components/ui/PressableScale'
 import { Colors } from '@/constants/colors'
-import { Size } from '@/constants/layout'
+import { Size, Spacing } from '@/constants/layout'
+import { useScreenSize } from '@/hooks/useScreenSize'
 
 import { FieldMessage } from './FieldMessage'
 import { fieldStyles } from './fieldStyles'
@@ -27,6 +28,8 @@ export function SelectField({
   icon: Icon = ChevronDown,
   error,
 }: Props): ReactNode {
+  const { isNarrow } = useScreenSize()
+
   return (
     <View>
       <PressableScale
@@ -38,9 +41,16 @@ export function SelectField({
           <AppText variant="label">{label}</AppText>
           <AppText variant="input">{value}</AppText>
         </View>
-        <Icon color={Colors.textSecondary} size={Size.icon} />
+        <View style={isNarrow && styles.cornerIcon}>
+          <Icon color={Colors.textSecondary} size={isNarrow ? Size.smallIcon : Size.icon} />
+        </View>
       </PressableScale>
       <FieldMessage error={error} />
     </View>
   )
 }
+
+const styles = StyleSheet.create({
+  // Beside the value, the icon would break "Soybeans" in a half-width field.
+  cornerIcon: { position: 'absolute', top: Spacing.sm, right: Spacing.md },
+})

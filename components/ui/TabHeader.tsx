@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: Spacing.sm,
     paddingHorizontal: Spacing.page,
     paddingVertical: Spacing.sm,
   },

@@ -12,6 +12,7 @@ import { MapColors } from '@/constants/mapColors'
 import { canEdit } from '@/domain/permissions'
 import type { Yard } from '@/domain/types'
 import { useFarm } from '@/hooks/useFarm'
+import { useScreenSize } from '@/hooks/useScreenSize'
 import { useSyncStatus } from '@/hooks/useSyncStatus'
 import { formatCount, joinDetails } from '@/utils/formatText'
 
@@ -20,6 +21,9 @@ export function MapHeader({ yard: { id: yardId, farmId, name } }: { yard: Yard }
   const insets = useSafeAreaInsets()
   const { permissions } = useFarm()
   const { failedItems, pendingItems, isInterrupted, summary } = useSyncStatus(farmId)
+  const { isNarrow } = useScreenSize()
+  // A second button would truncate the subtitle. Farm settings also opens the yard's settings.
+  const hasSettingsButton = canEdit(permissions) && !(isNarrow && failedItems.length > 0)
 
   function getSubtitle(): string {
     if (failedItems.length > 0) return `${formatCount(failedItems.length, 'change')} not saved`
@@ -45,7 +49,7 @@ export function MapHeader({ yard: { id: yardId, farmId, name } }: { yard: Yard }
                 onPress={() => navigation.navigate('SyncQueue')}
               />
             )}
-            {canEdit(permissions) && (
+            {hasSettingsButton && (
               <IconButton
                 label="Yard settings"
                 icon={Settings}
