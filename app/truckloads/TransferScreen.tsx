@@ -14,10 +14,13 @@ import {
 } from '@/components/truckloads/transfer/transferForm'
 import { TransferInputs } from '@/components/truckloads/transfer/TransferInputs'
 import { TransferPreview } from '@/components/truckloads/transfer/TransferPreview'
+import { findById, removeById } from '@/domain/collections'
+import { getBinsForGrain } from '@/domain/intake'
 import type { Change } from '@/domain/mutations/types'
 import { useBin } from '@/hooks/useBin'
 import { useChangePreview } from '@/hooks/useChangePreview'
 import { useFailedMutation } from '@/hooks/useFailedMutation'
+import { useFarm } from '@/hooks/useFarm'
 import { useFormSave } from '@/hooks/useFormSave'
 import { useFormValues } from '@/hooks/useFormValues'
 import { submitChanges } from '@/store/changes'
@@ -25,6 +28,7 @@ import { submitChanges } from '@/store/changes'
 export function TransferScreen({ route }: ScreenProps<'Transfer'>): ReactNode {
   const { farmId, binId, failedMutationId } = route.params
   const source = useBin(binId)
+  const destinations = getBinsForGrain(removeById(useFarm().bins, binId), source.grainType)
   const failedMutation = useFailedMutation(failedMutationId)
   const failedBody = failedMutation?.type === 'createTransfer' ? failedMutation.body : undefined
   const [ids] = useState(() => ({
@@ -41,6 +45,7 @@ export function TransferScreen({ route }: ScreenProps<'Transfer'>): ReactNode {
     defaultValues: createTransferValues(failedBody),
   })
   const values = useFormValues(form)
+  const destination = findById(destinations, values.destinationBinId)
   const preview = useChangePreview(transferSchema.safeParse(values).data, createChanges)
   const submission = useFormSave(form, (fields) =>
     submitChanges(farmId, createChanges(fields), failedMutationId),
@@ -49,16 +54,18 @@ export function TransferScreen({ route }: ScreenProps<'Transfer'>): ReactNode {
   return (
     <FormScreen
       title="Move grain"
-      subtitle={`From ${source.name}`}
+      subtitle={destination ? `From ${source.name} to ${destination.name}` : `From ${source.name}`}
       saveLabel="Save move"
       submission={submission}
       rejection={preview.rejection}
+      isSaveDisabled={destinations.length === 0}
     >
       <BinSummaryCard bin={source} plannedBin={preview.findBin(binId)} />
       <TransferInputs
         form={form}
         values={values}
         source={source}
+        destinations={destinations}
         plannedDestination={preview.findBin(values.destinationBinId)}
       />
       <TransferPreview destinationLoadId={ids.destinationLoadId} preview={preview} />

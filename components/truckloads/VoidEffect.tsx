@@ -11,7 +11,11 @@ import { useFarm } from '@/hooks/useFarm'
 import { describeRejection } from '@/utils/describeError'
 import { formatBushels } from '@/utils/formatNumber'
 
-const STOCK_REASONS: RejectionReason[] = ['overCapacity', 'insufficientStock', 'grainMismatch']
+const STOCK_CAUSES: Partial<Record<RejectionReason, string>> = {
+  overCapacity: 'The bin no longer has room for this grain',
+  insufficientStock: 'Some of this grain has already left the bin',
+  grainMismatch: 'The bin has taken another grain since',
+}
 
 export function VoidEffect({
   load,
@@ -34,15 +38,14 @@ export function VoidEffect({
 
   if (preview.rejection) {
     const { title, message } = describeRejection(preview.rejection)
-    const advice = STOCK_REASONS.includes(preview.rejection.reason)
-      ? 'Void or correct the later loads first.'
-      : message
+    const stockCause = STOCK_CAUSES[preview.rejection.reason]
+    const advice = stockCause ? 'Void or correct the later loads first.' : message
     return (
       <Notice
         tone="danger"
         icon={TriangleAlert}
         title="This can't be voided"
-        message={`${title}. ${advice}`}
+        message={`${stockCause ?? title}. ${advice}`}
       />
     )
   }
@@ -56,7 +59,7 @@ export function VoidEffect({
       tone="info"
       icon={Info}
       title={plannedBins.map(describeEffect).join(' ')}
-      message="It stays in the log, struck out, with your reason."
+      message={`The ${load.transferId ? 'move' : 'load'} stays in the log, struck out, with your reason.`}
     />
   )
 }

@@ -10,8 +10,7 @@ import { AppText } from '@/components/ui/AppText'
 import { Card } from '@/components/ui/Card'
 import { Columns } from '@/components/ui/Columns'
 import { TextButton } from '@/components/ui/TextButton'
-import { findById, removeById } from '@/domain/collections'
-import { getBinsForGrain } from '@/domain/intake'
+import { findById } from '@/domain/collections'
 import type { Bin } from '@/domain/types'
 import { useFarm } from '@/hooks/useFarm'
 import { formatBushels, formatFieldValue, formatMoisture } from '@/utils/formatNumber'
@@ -27,14 +26,20 @@ type Props = {
   form: TransferFormApi
   values: TransferValues
   source: Bin
+  destinations: Bin[]
   plannedDestination: Bin | undefined
 }
 
-export function TransferInputs({ form, values, source, plannedDestination }: Props): ReactNode {
+export function TransferInputs({
+  form,
+  values,
+  source,
+  destinations,
+  plannedDestination,
+}: Props): ReactNode {
   const { control } = form
   const { bins } = useFarm()
   const { errors } = useFormState({ control, name: 'destinationBinId' })
-  const destinations = getBinsForGrain(removeById(bins, source.id), source.grainType)
 
   function changeValue(name: 'destinationBinId' | 'occurredAt', value: string): void {
     form.setValue('isIncludedInAdjustment', null)
