@@ -17,9 +17,21 @@ export function ListCardCell({ isFirst, isLast, hasPadding = true, children }: P
 }
 
 const styles = StyleSheet.create({
-  cell: { overflow: 'hidden', backgroundColor: Colors.card },
-  first: { borderTopLeftRadius: Radius.card, borderTopRightRadius: Radius.card },
-  last: { borderBottomLeftRadius: Radius.card, borderBottomRightRadius: Radius.card },
+  // A border outlines the card, because a cell's shadow would fall on the cell above it.
+  cell: {
+    overflow: 'hidden',
+    marginHorizontal: -1,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: Colors.track,
+    backgroundColor: Colors.card,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: Radius.card, borderTopRightRadius: Radius.card },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: Radius.card,
+    borderBottomRightRadius: Radius.card,
+  },
   divider: { height: 1, marginHorizontal: Spacing.lg, backgroundColor: Colors.divider },
   padded: { paddingHorizontal: Spacing.lg },
 })
