@@ -24,13 +24,13 @@ export function SubscriptionCard(): ReactNode {
   return (
     <HeroCard>
       <View accessible>
-        <AppText variant="overline" color={Colors.lime}>
+        <AppText variant="overline" color={Colors.heroCaption}>
           Your plan
         </AppText>
         <AppText variant="largeFigure" color={Colors.textOnDark}>
           {isSubscribed ? 'Binstead Pro' : 'Free'}
         </AppText>
-        <AppText variant="caption" color={Colors.heroCaption}>
+        <AppText variant="heroCaption">
           {describeStatus(isSubscribed, subscriptionExpiresAt)}
         </AppText>
       </View>

@@ -15,15 +15,13 @@ export function MemberCountCard(): ReactNode {
   return (
     <HeroCard>
       <View>
-        <AppText variant="overline" color={Colors.lime}>
+        <AppText variant="overline" color={Colors.heroCaption}>
           {`You're ${ROLE_PHRASES[permissions.role]}`}
         </AppText>
         <AppText variant="largeFigure" color={Colors.textOnDark}>
           {formatCount(members.length, 'member')}
         </AppText>
-        <AppText variant="caption" color={Colors.heroCaption}>
-          {ROLE_DESCRIPTIONS[permissions.role]}
-        </AppText>
+        <AppText variant="heroCaption">{ROLE_DESCRIPTIONS[permissions.role]}</AppText>
       </View>
     </HeroCard>
   )

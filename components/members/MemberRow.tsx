@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { RoleBadge } from '@/components/farms/RoleBadge'
 import { AppText } from '@/components/ui/AppText'
-import { SplitRow } from '@/components/ui/SplitRow'
-import { Size, Spacing } from '@/constants/layout'
+import { Spacing } from '@/constants/layout'
 import type { Member } from '@/domain/types'
 import { useUser } from '@/hooks/useUser'
 
@@ -21,15 +20,15 @@ export function MemberRow({ member, trailing }: Props): ReactNode {
     <View style={styles.row}>
       <Avatar name={name} isCurrentUser={isCurrentUser} />
       <View style={styles.text}>
-        <SplitRow>
+        <View style={styles.nameRow}>
           <AppText variant="row" style={styles.name}>
             {isCurrentUser ? `${name} (you)` : name}
           </AppText>
           <RoleBadge role={member.role} />
-        </SplitRow>
+        </View>
         <AppText variant="caption">{member.email}</AppText>
       </View>
-      <View style={styles.trailing}>{trailing}</View>
+      {trailing}
     </View>
   )
 }
@@ -37,7 +36,6 @@ export function MemberRow({ member, trailing }: Props): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: Spacing.md, paddingVertical: Spacing.md },
   text: { flex: 1, gap: 2 },
+  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: Spacing.sm },
   name: { flexShrink: 1 },
-  // Also when empty, so that the badges of all rows align.
-  trailing: { width: Size.icon },
 })

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
-import { ActivityIndicator, StyleSheet } from 'react-native'
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
 
 import { Colors, SteelColors } from '@/constants/colors'
 import { Radius, Shadows, Size } from '@/constants/layout'
@@ -13,6 +13,7 @@ type Props = {
   onPress: () => void
   isDisabled?: boolean
   isBusy?: boolean
+  style?: StyleProp<ViewStyle>
 }
 
 export function IconButton({
@@ -21,6 +22,7 @@ export function IconButton({
   onPress,
   isDisabled = false,
   isBusy = false,
+  style,
 }: Props): ReactNode {
   return (
     <PressableScale
@@ -28,7 +30,7 @@ export function IconButton({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
-      style={styles.button}
+      style={[styles.button, style]}
     >
       {isBusy ? (
         <ActivityIndicator color={Colors.primary} />

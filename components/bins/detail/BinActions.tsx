@@ -7,7 +7,7 @@ import { DIRECTION_ICONS } from '@/components/truckloads/directionIcons'
 import { Button } from '@/components/ui/Button'
 import { IconButton } from '@/components/ui/IconButton'
 import { TextButton } from '@/components/ui/TextButton'
-import { Spacing } from '@/constants/layout'
+import { Radius, Size, Spacing } from '@/constants/layout'
 import type { Bin, Direction } from '@/domain/types'
 import { useBinMenu } from '@/hooks/useBinMenu'
 
@@ -36,7 +36,12 @@ export function BinActions({ bin }: { bin: Bin }): ReactNode {
           style={styles.button}
           onPress={() => openLoadForm('out')}
         />
-        <IconButton label="More bin actions" icon={Ellipsis} onPress={openMenu} />
+        <IconButton
+          label="More bin actions"
+          icon={Ellipsis}
+          style={styles.menuButton}
+          onPress={openMenu}
+        />
       </View>
       {bin.currentBu === 0 && (
         <TextButton
@@ -52,4 +57,5 @@ export function BinActions({ bin }: { bin: Bin }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
   button: { flexGrow: 1, flexShrink: 1, gap: Spacing.xs, paddingHorizontal: Spacing.xs },
+  menuButton: { height: Size.button, borderRadius: Radius.button },
 })

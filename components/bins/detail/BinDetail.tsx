@@ -6,7 +6,6 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '@/components/ui/AppText'
-import { Card } from '@/components/ui/Card'
 import { IconButton } from '@/components/ui/IconButton'
 import { Notice } from '@/components/ui/Notice'
 import { Spacing } from '@/constants/layout'
@@ -16,11 +15,10 @@ import type { Bin } from '@/domain/types'
 import { useFarm } from '@/hooks/useFarm'
 import { useNow } from '@/hooks/useNow'
 import { describeAboveDry, describeGeometry } from '@/utils/describeBin'
-import { formatDayAndTime } from '@/utils/formatDate'
-import { formatAuthor } from '@/utils/formatText'
 
 import { BinActions } from './BinActions'
 import { BinHero } from './BinHero'
+import { BinNotes } from './BinNotes'
 import { RecentEntries } from './RecentEntries'
 
 const MAX_LARGE_TITLE_LENGTH = 12
@@ -62,12 +60,7 @@ export function BinDetail({ bin, onClose }: { bin: Bin; onClose: () => void }): 
           message={describeAboveDry(bin, grainTypes)}
         />
       )}
-      <Card style={styles.notes}>
-        {bin.notes ? <AppText>{bin.notes}</AppText> : null}
-        <AppText variant="caption">
-          Updated by {formatAuthor(bin.updatedByName)} · {formatDayAndTime(bin.updatedAt, now)}
-        </AppText>
-      </Card>
+      <BinNotes bin={bin} now={now} />
       <RecentEntries bin={bin} now={now} />
     </>
   )
@@ -76,5 +69,4 @@ export function BinDetail({ bin, onClose }: { bin: Bin; onClose: () => void }): 
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
   title: { flex: 1 },
-  notes: { gap: 2, paddingVertical: Spacing.md },
 })

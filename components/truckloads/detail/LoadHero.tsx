@@ -15,7 +15,7 @@ export function LoadHero({ load }: { load: Truckload }): ReactNode {
     <HeroCard>
       <View accessible>
         <SplitRow>
-          <AppText variant="overline" color={Colors.lime}>
+          <AppText variant="overline" color={Colors.heroCaption}>
             {describeLoadAtBin(load)}
           </AppText>
           {load.isPending && <PendingBadge />}
