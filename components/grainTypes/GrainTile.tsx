@@ -23,7 +23,7 @@ export function GrainTile({ grainName }: { grainName: string }): ReactNode {
 
   return (
     <IconTile
-      icon={GRAIN_ICONS.get(grainName) ?? Wheat}
+      icon={GRAIN_ICONS.get(grainName.toLowerCase()) ?? Wheat}
       tone={{ text, tile: getGrainColor(grainName, grainTypes) }}
     />
   )
