@@ -41,7 +41,10 @@ export function BinListScreen({ navigation, route }: ScreenProps<'BinList'>): Re
         }
         footer={
           bins.length === 0 && (
-            <EmptyState title="No bins yet" message="A bin's dimensions give its capacity.">
+            <EmptyState
+              title="No bins yet"
+              message="Every bin shows here with its grain and how full it is."
+            >
               <TutorialLink tutorialId="setting-up-a-bin" />
             </EmptyState>
           )

@@ -38,7 +38,7 @@ export function DeleteFarmScreen(): ReactNode {
         tone="danger"
         icon={Trash}
         title="This can't be undone"
-        message={`Every member loses its yards, its ${formatCount(bins.length, 'bin')} and its loads. Export your records from Farm settings first.`}
+        message={`Every member loses this farm, with its ${formatCount(bins.length, 'bin')} and all its loads. Export your records from Farm settings first.`}
       />
       <Card>
         <AppText>

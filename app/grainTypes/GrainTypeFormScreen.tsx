@@ -61,7 +61,7 @@ export function GrainTypeFormScreen({ route }: ScreenProps<'GrainTypeForm'>): Re
           name="defaultTestWeight"
           label="Test weight"
           unit="lb/bu"
-          hint="A bin takes this weight when the grain first goes in."
+          hint="Turns scale weights into bushels. Bins that already hold this grain keep their own."
           onNext={() => form.setFocus('dryLimitPct')}
         />
         <NumberField
@@ -69,7 +69,7 @@ export function GrainTypeFormScreen({ route }: ScreenProps<'GrainTypeForm'>): Re
           name="dryLimitPct"
           label="Dry limit"
           unit="%"
-          hint="Wetter bins are marked above dry. Grain can need to be drier than this to keep."
+          hint="Bins wetter than this are marked above dry. For long storage, grain may need to be drier."
         />
       </Card>
       {grainType && !grainType.isBuiltIn && <DeleteGrainTypeButton grainType={grainType} />}

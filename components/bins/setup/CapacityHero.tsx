@@ -11,7 +11,7 @@ type Props = { shape: BinShape; levelFullBu: number | undefined; ratedBu: number
 function getCaption({ levelFullBu, ratedBu }: Props): string {
   if (levelFullBu === undefined) return 'Enter the dimensions below'
   if (ratedBu === null) return 'Level full to the eave'
-  return `Maker's rating. Level full is ${formatBushels(levelFullBu)}`
+  return `Maker's rating\nLevel full is ${formatBushels(levelFullBu)}`
 }
 
 export function CapacityHero(props: Props): ReactNode {

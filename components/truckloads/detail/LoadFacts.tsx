@@ -27,7 +27,7 @@ function getWeightFacts(load: Truckload): Fact[] {
 
 function getTransferFacts({ transferCounterpart: counterpart, direction }: Truckload): Fact[] {
   if (!counterpart) return []
-  const label = `${direction === 'in' ? 'Left' : 'Arrived in'} ${counterpart.binName}`
+  const label = `${direction === 'in' ? 'Taken from' : 'Arrived in'} ${counterpart.binName}`
   return [[label, formatBushels(counterpart.bushels)]]
 }
 
