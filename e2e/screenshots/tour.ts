@@ -15,6 +15,11 @@ function createTour(page) {
       await expect(page.getByText(/^(Load saved|Binstead Pro is active)$/)).toBeHidden()
       await this.captureFrame(name)
     },
+    /** For a confirmation whose action shows a spinner until it is answered. */
+    async captureConfirmation(name) {
+      await getButton(page, 'Cancel').waitFor()
+      await this.captureFrame(name)
+    },
     /** Taps each button in turn. A string is a whole name. */
     async tapButtons(...names) {
       for (const name of names) await getButton(page, name).first().tap()
@@ -22,6 +27,14 @@ function createTour(page) {
     async fillFields(textByLabel) {
       for (const [label, text] of Object.entries(textByLabel))
         await getField(page, label).fill(text)
+    },
+    /** Waits for the sheet: a tap while it is off screen makes Playwright scroll its container. */
+    async openBin(name) {
+      await this.tapButtons(name)
+      await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 })
+    },
+    async dismissFailureToast() {
+      await page.getByText("It's kept in the Failed list").tap()
     },
     discardForm() {
       return this.tapButtons('Back', 'Discard')

@@ -52,6 +52,7 @@ test('a new owner, from sign-in to the first load', async ({ page, tour }) => {
   await tour.fillFields({ Diameter: '30', 'Eave height': '20' })
   await tour.tapButtons('Save bin')
   await tour.captureScreen('19-first-load', 'Save load')
-  await tour.tapButtons('Back', 'Back', 'Bin 1, empty')
+  await tour.tapButtons('Back', 'Back')
+  await tour.openBin('Bin 1, empty')
   await tour.captureScreen('20-empty-bin', '0% full')
 })

@@ -1,9 +1,12 @@
-import { addBin, createAccount, createFarm } from '../../support/api'
-import { getByRole, openApp, openFarm } from '../../support/app'
+import { expect } from '@playwright/test'
+
+import { addBin, createAccount, createFarm, inviteMember } from '../../support/api'
+import { getByRole, launchApp, openApp, openFarm } from '../../support/app'
 import { API_URL } from '../../support/settings'
 import { test } from '../tour'
 
 const LONG_NAME = 'Wojciechowski Brothers Grain and Cattle Company, North Field'
+const VIDEO_URL_PATTERN = /\.mp4/
 
 test('loading and server errors', async ({ page, tour }) => {
   const farm = await createFarm()
@@ -31,7 +34,8 @@ test('a bin that is deleted while it is open', async ({ page, tour }) => {
   const farm = await createFarm()
   const bin = await addBin(farm)
   await openFarm(page, farm)
-  await tour.tapButtons('Bin 1, empty', 'Edit bin setup')
+  await tour.openBin('Bin 1, empty')
+  await tour.tapButtons('Edit bin setup')
   await farm.owner.api.delete(`/layout-elements/${bin.layoutElementId}`)
   await tour.captureScreen('05-deleted-bin', 'This bin was deleted')
 })
@@ -48,7 +52,7 @@ test('long names, large figures and 40 bins', async ({ page, tour }) => {
   await tour.captureScreen('07-long-home', 'Synced just now')
   await tour.tapButtons('Layout')
   await tour.captureScreen('08-forty-bins', 'Saves as you drop')
-  await tour.tapButtons(/^Wojciechowski/)
+  await tour.openBin(/^Wojciechowski/)
   await tour.captureScreen('09-long-bin', 'Room left')
   await tour.tapButtons('Load in')
   await tour.fillFields({ Bushels: '1,234,567.8' })
@@ -58,4 +62,39 @@ test('long names, large figures and 40 bins', async ({ page, tour }) => {
   await tour.captureScreen('11-long-log', 'All dates')
   await tour.tapButtons('Back', 'Calculator')
   await tour.captureScreen('12-long-calculator', 'of 2,500,000')
+})
+
+test('tutorials that cannot be fetched', async ({ page, tour }) => {
+  await page.route(`${API_URL}/tutorials`, (route) => route.abort())
+  await openApp(page, await createAccount())
+  await getByRole(page, 'tab', 'Tutorials').tap()
+  await tour.captureScreen('13-no-tutorials', 'Videos need a connection')
+  await page.unroute(`${API_URL}/tutorials`)
+  await page.route(VIDEO_URL_PATTERN, (route) => route.fulfill({ status: 404 }))
+  await tour.tapButtons('Retry', 'Start watching')
+  await tour.captureScreen('14-video-failed', "couldn't be played")
+  await page.unroute(VIDEO_URL_PATTERN)
+  await tour.tapButtons('Retry')
+  const video = page.locator('video')
+  await expect.poll(() => video.evaluate(({ currentTime }) => currentTime)).toBeGreaterThan(1)
+  await video.evaluate((element) => element.pause())
+  await tour.captureFrame('15-video')
+})
+
+test('a farm that has not been downloaded', async ({ page, tour }) => {
+  const guest = await createAccount()
+  const invitation = await inviteMember(await createFarm(), guest.email, 'editor')
+  await page.route(`${API_URL}/farms/*/snapshot`, (route) => route.abort())
+  await openApp(page, guest)
+  await launchApp(page, `/invitations/${invitation.id}`)
+  await getByRole(page, 'heading', /invited you/).waitFor()
+  await tour.tapButtons('Accept')
+  await tour.captureScreen('16-farm-not-downloaded', "isn't on this phone yet")
+})
+
+test('many bins above dry', async ({ page, tour }) => {
+  const farm = await createFarm()
+  for (let index = 0; index < 5; index++) await addBin(farm, { currentBu: 4000, moisturePct: 16 })
+  await openFarm(page, farm)
+  await tour.captureScreen('17-above-dry', 'Bin 3 is above dry')
 })
