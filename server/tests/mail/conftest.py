@@ -26,8 +26,11 @@ def check_credentials(server, session, envelope, mechanism, credentials):
 
 @pytest.fixture
 def port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
+    """A port with no listener. It stays bound, so no other pytest-xdist worker is assigned it."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.setsockopt(socket.SOL_SOCKET, socket.SO_REUSEADDR, 1)
+        reserved_socket.bind(("", 0))
+        yield reserved_socket.getsockname()[1]
 
 
 @pytest.fixture
@@ -49,6 +52,8 @@ def start_smtp_server(port, trusted_authority):
             RecordingHandler(),
             hostname="127.0.0.1",
             port=port,
+            # The default is a DNS lookup, which can exceed the controller's start timeout.
+            server_hostname="smtp.example.com",
             ssl_context=context if security == "tls" else None,
             tls_context=context if security == "starttls" else None,
             authenticator=check_credentials,

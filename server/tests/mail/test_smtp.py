@@ -64,8 +64,8 @@ def test_server_without_encryption_is_refused(start_smtp_server, port):
         send_message(port)
 
 
-def test_refused_connection_is_an_outage(port):
-    with pytest.raises(MailUnavailableError, match="ConnectionRefusedError"):
+def test_port_without_a_server_is_an_outage(port):
+    with pytest.raises(MailUnavailableError, match=f"from 127.0.0.1:{port}"):
         send_message(port)
 
 
