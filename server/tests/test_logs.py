@@ -1,5 +1,6 @@
 import logging
 from io import StringIO
+from uuid import UUID
 
 import pytest
 from sqlalchemy import text
@@ -45,7 +46,9 @@ def test_path_cannot_add_a_log_line(client, log):
     assert len(log.getvalue().splitlines()) == 1
 
 
-def test_sign_in_logs_no_code_token_or_email(client, log, mailer):
+def test_sign_in_logs_no_code_token_or_email(client, log, mailer, monkeypatch):
+    # A random request id can contain the code's six digits.
+    monkeypatch.setattr("binstead.logs.uuid4", lambda: UUID("a" * 32))
     client.post("/auth/request", json={"email": "ann@example.com"})
     credentials = {"email": "ann@example.com", "code": mailer.get_last_code()}
     token = client.post("/auth/verify", json=credentials).json["token"]
