@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test'
 
 import { createEmail } from './support/api'
-import { getButton, getByRole, getField, getText, launchApp, signInWithCode } from './support/app'
+import { getButton, getByRole, getField, launchApp, signInWithCode } from './support/app'
 import { chooseGrain, getRow } from './support/farmScreens'
 
 test("a new owner's first load shows everywhere after a restart", async ({ page }) => {
@@ -38,7 +38,7 @@ test("a new owner's first load shows everywhere after a restart", async ({ page 
     await chooseGrain(page, 'Wheat')
     await getField(page, 'Moisture').fill('14')
     await getButton(page, 'Save load').tap()
-    await expect(getText(page, 'Load saved')).toBeVisible()
+    await expect(getButton(page, 'Save load')).toBeHidden()
   })
 
   await page.reload()

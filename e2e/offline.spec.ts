@@ -36,7 +36,7 @@ test('a queued load still counts after a restart with no connection', async ({ p
   await openFarm(page, farm)
   await blockApi(page)
   await saveNewLoad(page, '900')
-  await expect(getText(page, 'Load saved')).toBeVisible()
+  await expect(getText(page, 'Pending')).toBeVisible()
 
   await page.reload()
 
@@ -74,11 +74,13 @@ test('a queued move that fails changes neither bin', async ({ page, context }) =
   await getRow(page, /^Bin 2/).tap()
   await getRow(page, /^Move all/).tap()
   await getButton(page, 'Save move').tap()
+  await getButton(page, 'Close bin').tap()
+  await getButton(page, 'Back').tap()
 
   await logLoad(farm.owner, destination, { bushels: 9500 })
   await context.setOffline(false)
 
-  await expect(getText(page, 'Move not saved: bin would overflow')).toBeVisible()
+  await expect(getRow(page, /^Move not saved: bin would overflow/)).toBeVisible()
   expect(await fetchAmounts(farm)).toEqual({ 'Bin 1': 1000, 'Bin 2': 9500 })
 })
 

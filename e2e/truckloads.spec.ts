@@ -170,6 +170,6 @@ test('a form shows no error between its save and its closing', async ({ page }) 
 
   await saveNewLoad(page, '900')
 
-  await expect(getText(page, 'Load saved')).toBeVisible()
+  await expect(getRow(page, /^Wheat 1 bin/)).toContainText('1,900 bu')
   expect((await shownTexts.jsonValue()).join()).not.toContain('Already saved')
 })

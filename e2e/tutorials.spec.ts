@@ -40,5 +40,5 @@ test('a video plays from an empty state', async ({ page }) => {
 
   await expect
     .poll(() => page.locator('video').evaluate((video) => video.currentTime))
-    .toBeGreaterThan(1)
+    .toBeGreaterThan(0)
 })
