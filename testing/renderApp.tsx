@@ -7,7 +7,10 @@ import { createSnapshot, createUser } from './factories'
 import { storeSession, terminateApp } from './session'
 import './mockApi'
 
-beforeEach(() => jest.useFakeTimers())
+// 20:00 on September 14 at UTC−6, so the local day is not the UTC day.
+const START_TIME = new Date('2026-09-15T02:00:00Z')
+
+beforeEach(() => jest.useFakeTimers({ now: START_TIME }))
 
 afterEach(async () => {
   cleanup()

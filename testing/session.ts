@@ -3,8 +3,19 @@ import { getFarmKey, getUserKey, USER_KEY, writeJson } from '@/store/storage'
 import { stopSync } from '@/store/sync/runner'
 import { useDialogStore } from '@/store/useDialogStore'
 import { useFarmStore } from '@/store/useFarmStore'
+import { useInvitationLinkStore } from '@/store/useInvitationLinkStore'
+import { usePreferencesStore } from '@/store/usePreferencesStore'
 import { useQueueStore } from '@/store/useQueueStore'
 import { useSessionStore } from '@/store/useSessionStore'
+
+const STORES = [
+  useSessionStore,
+  useFarmStore,
+  useQueueStore,
+  useDialogStore,
+  useInvitationLinkStore,
+  usePreferencesStore,
+]
 
 /** Fills the phone's storage as an earlier run of the app would have. */
 export async function storeSession({ user, snapshots, queue = [] }) {
@@ -19,9 +30,8 @@ export async function storeSession({ user, snapshots, queue = [] }) {
 export async function terminateApp() {
   await stopSync()
   queryClient.clear()
-  for (const store of [useSessionStore, useFarmStore, useQueueStore, useDialogStore]) {
-    store.setState(store.getInitialState())
-  }
+  // The state is replaced, because a merge would keep the optional fields.
+  for (const store of STORES) store.setState(store.getInitialState(), true)
 }
 
 export function getQueuedMutations() {
