@@ -34,6 +34,14 @@ async function switchUser(user) {
   await signInAs(user)
 }
 
+function delayNextTokenDeletion(delayMs) {
+  const { deleteToken } = tokenStorage
+  jest.spyOn(tokenStorage, 'deleteToken').mockImplementationOnce(async () => {
+    await new Promise((resolve) => setTimeout(resolve, delayMs))
+    await deleteToken()
+  })
+}
+
 describe('sign-out', () => {
   test('erases the token and the cache, and keeps the queue', async () => {
     await queueOfflineLoads(1200)
@@ -77,12 +85,7 @@ describe('sign-out', () => {
   })
 
   test('does not erase the token of a sign-in that overlaps it', async () => {
-    const { deleteToken } = tokenStorage
-    jest
-      .spyOn(tokenStorage, 'deleteToken')
-      .mockImplementationOnce(() =>
-        new Promise((resolve) => setTimeout(resolve, 100)).then(deleteToken),
-      )
+    delayNextTokenDeletion(100)
 
     await Promise.all([
       signOut(tokenStorage),

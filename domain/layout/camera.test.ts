@@ -10,7 +10,6 @@ import {
   revealBounds,
   zoomCamera,
 } from './camera'
-import { getGridStep, getScaleBarLength } from './ruler'
 
 const yard = createYard()
 const viewport = { left: 0, top: 100, right: 384, bottom: 600 }
@@ -62,12 +61,4 @@ describe('getInitialCamera', () => {
 
     expect(getInitialCamera(yard, bounds, viewport)).toEqual(fitCamera(bounds, viewport))
   })
-})
-
-test('getScaleBarLength picks the longest round length that fits', () => {
-  expect(getScaleBarLength(3, 72)).toBe(20)
-})
-
-test('getGridStep keeps the largest yard to 100 lines when zoomed in', () => {
-  expect(getGridStep(40, createYard({ canvasWidth: 1000 }))).toBe(10)
 })

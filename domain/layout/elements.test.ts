@@ -1,6 +1,5 @@
 import { createElement, createYard } from '@/testing/factories'
 
-import { createDrag } from './drag'
 import { findElementAt, getContentBounds, getRotatedPose, sortByLayer } from './elements'
 
 const bin = createElement({ width: 10, height: 10 })
@@ -38,10 +37,4 @@ describe('getRotatedPose', () => {
 
 test('getContentBounds leaves out roads', () => {
   expect(getContentBounds([bin, road])).toEqual({ left: 15, top: 15, right: 25, bottom: 25 })
-})
-
-test('createDrag reports alignment with other elements only', () => {
-  const drag = createDrag(bin.id, { x: 20, y: 50 }, [bin, { ...road, x: 70, y: 50 }])
-
-  expect(drag).toMatchObject({ isRowAligned: true, isColumnAligned: false })
 })

@@ -57,7 +57,7 @@ describe('areOverlapping', () => {
       createShed({ x: 27, rotation: 45 }),
       false,
     ],
-  ])('%s', (_name, first, second, expected) => {
+  ])('decides for %s', (_name, first, second, expected) => {
     expect(areOverlapping(first, second)).toBe(expected)
   })
 })

@@ -1,6 +1,6 @@
 import { AppState, Platform } from 'react-native'
 
-import { type NativePurchase, StoreBilling } from '@/modules/store-billing'
+import { StoreBilling } from '@/modules/store-billing'
 
 import { createStoreBilling } from './createStoreBilling'
 
@@ -16,22 +16,21 @@ jest.mock('@/modules/store-billing', () => ({
 }))
 
 const PRODUCT_ID = 'binstead.yearly'
-const PURCHASE = { platform: 'android', receipt: 'receipt-1', transactionId: '1' } as const
+const PURCHASE = { platform: 'android', receipt: 'receipt-1', transactionId: '1' }
 const TRANSIENT_ERROR = Object.assign(new Error('disconnected'), { code: 'ERR_STORE_TRANSIENT' })
-const nativeModule = jest.mocked(StoreBilling)
 
-function buildNativePurchase(fields: Partial<NativePurchase> = {}): NativePurchase {
+function createNativePurchase(fields = {}) {
   const { receipt, transactionId } = PURCHASE
   return { productIds: [PRODUCT_ID], receipt, transactionId, state: 'purchased', ...fields }
 }
 
-function createBilling(platform: 'ios' | 'android' = 'android') {
+function createBilling(platform = 'android') {
   jest.replaceProperty(Platform, 'OS', platform)
   return createStoreBilling(PRODUCT_ID)
 }
 
 beforeEach(() => {
-  for (const method of Object.values(nativeModule)) method.mockReset()
+  for (const method of Object.values(StoreBilling)) method.mockReset()
 })
 
 describe('getProduct', () => {
@@ -39,13 +38,13 @@ describe('getProduct', () => {
     ['P1M', 'month'],
     ['P1Y', 'year'],
   ])('reads the period %s as a %s', async (billingPeriod, period) => {
-    nativeModule.getProduct.mockResolvedValue({ displayPrice: '$99.99', billingPeriod })
+    StoreBilling.getProduct.mockResolvedValue({ displayPrice: '$99.99', billingPeriod })
 
     expect(await createBilling().getProduct()).toEqual({ displayPrice: '$99.99', period })
   })
 
   test('rejects any other period', async () => {
-    nativeModule.getProduct.mockResolvedValue({ displayPrice: '$29.99', billingPeriod: 'P3M' })
+    StoreBilling.getProduct.mockResolvedValue({ displayPrice: '$29.99', billingPeriod: 'P3M' })
 
     await expect(createBilling().getProduct()).rejects.toThrow('got P3M')
   })
@@ -53,11 +52,11 @@ describe('getProduct', () => {
 
 describe('getStatus', () => {
   test.each([
-    ['a duplicate', buildNativePurchase()],
-    ['a pending purchase', buildNativePurchase({ transactionId: '2', state: 'pending' })],
-    ['another product', buildNativePurchase({ transactionId: '2', productIds: ['other'] })],
+    ['a duplicate', createNativePurchase()],
+    ['a pending purchase', createNativePurchase({ transactionId: '2', state: 'pending' })],
+    ['another product', createNativePurchase({ transactionId: '2', productIds: ['other'] })],
   ])('omits %s', async (_name, omittedPurchase) => {
-    nativeModule.getPurchases.mockResolvedValue([buildNativePurchase(), omittedPurchase])
+    StoreBilling.getPurchases.mockResolvedValue([createNativePurchase(), omittedPurchase])
 
     expect(await createBilling().getStatus()).toEqual([PURCHASE])
   })
@@ -66,20 +65,20 @@ describe('getStatus', () => {
     ['transient', 3, TRANSIENT_ERROR],
     ['permanent', 1, new Error('billing is unavailable')],
   ])('rejects with a %s error on attempt %i', async (_name, attemptCount, error) => {
-    nativeModule.getPurchases.mockRejectedValue(error)
+    StoreBilling.getPurchases.mockRejectedValue(error)
 
     await expect(createBilling().getStatus()).rejects.toBe(error)
-    expect(nativeModule.getPurchases).toHaveBeenCalledTimes(attemptCount)
+    expect(StoreBilling.getPurchases).toHaveBeenCalledTimes(attemptCount)
   })
 })
 
 describe('purchase', () => {
   test('passes the billing account id to the store', async () => {
-    nativeModule.purchaseProduct.mockResolvedValue({ status: 'cancelled', purchases: [] })
+    StoreBilling.purchaseProduct.mockResolvedValue({ status: 'cancelled', purchases: [] })
 
     await createBilling().purchase('account-1')
 
-    expect(nativeModule.purchaseProduct).toHaveBeenCalledWith(PRODUCT_ID, 'account-1')
+    expect(StoreBilling.purchaseProduct).toHaveBeenCalledWith(PRODUCT_ID, 'account-1')
   })
 
   test.each([
@@ -87,22 +86,22 @@ describe('purchase', () => {
     ['completed', 'pending', { status: 'pending' }],
     ['pending', null, { status: 'pending' }],
     ['cancelled', null, { status: 'cancelled' }],
-  ] as const)('maps status %s with purchase state %s', async (status, state, expected) => {
-    const purchases = state ? [buildNativePurchase({ state })] : []
-    nativeModule.purchaseProduct.mockResolvedValue({ status, purchases })
+  ])('maps status %s with purchase state %s', async (status, state, expected) => {
+    const purchases = state ? [createNativePurchase({ state })] : []
+    StoreBilling.purchaseProduct.mockResolvedValue({ status, purchases })
 
     expect(await createBilling().purchase('account-1')).toEqual(expected)
   })
 
   test('returns the purchase that the store account already owns', async () => {
-    nativeModule.purchaseProduct.mockResolvedValue({ status: 'alreadyOwned', purchases: [] })
-    nativeModule.getPurchases.mockResolvedValue([buildNativePurchase()])
+    StoreBilling.purchaseProduct.mockResolvedValue({ status: 'alreadyOwned', purchases: [] })
+    StoreBilling.getPurchases.mockResolvedValue([createNativePurchase()])
 
     expect(await createBilling().purchase('account-1')).toMatchObject({ purchase: PURCHASE })
   })
 
   test('rejects when the store completes without a purchase', async () => {
-    nativeModule.purchaseProduct.mockResolvedValue({ status: 'completed', purchases: [] })
+    StoreBilling.purchaseProduct.mockResolvedValue({ status: 'completed', purchases: [] })
 
     await expect(createBilling().purchase('account-1')).rejects.toThrow('no purchase')
   })
@@ -111,18 +110,18 @@ describe('purchase', () => {
 describe.each([
   ['ios', 1],
   ['android', 0],
-] as const)('on %s', (platform, callCount) => {
+])('on %s', (platform, callCount) => {
   test(`restore returns the purchases after ${callCount} sync calls`, async () => {
-    nativeModule.getPurchases.mockResolvedValue([buildNativePurchase()])
+    StoreBilling.getPurchases.mockResolvedValue([createNativePurchase()])
 
     expect(await createBilling(platform).restore()).toEqual([{ ...PURCHASE, platform }])
-    expect(nativeModule.syncPurchases).toHaveBeenCalledTimes(callCount)
+    expect(StoreBilling.syncPurchases).toHaveBeenCalledTimes(callCount)
   })
 
   test(`finishTransaction makes ${callCount} native calls`, async () => {
     await createBilling(platform).finishTransaction({ ...PURCHASE, platform })
 
-    expect(nativeModule.finishTransaction).toHaveBeenCalledTimes(callCount)
+    expect(StoreBilling.finishTransaction).toHaveBeenCalledTimes(callCount)
   })
 })
 
@@ -131,12 +130,12 @@ describe('addPurchaseListener', () => {
     const subscription = { remove: jest.fn() }
     const addAppStateListener = jest.spyOn(AppState, 'addEventListener')
     addAppStateListener.mockReturnValue(subscription)
-    nativeModule.addListener.mockReturnValue(subscription)
+    StoreBilling.addListener.mockReturnValue(subscription)
     const listener = jest.fn()
     const removeListener = createBilling().addPurchaseListener(listener)
 
     async function enterForeground() {
-      addAppStateListener.mock.lastCall?.[1]('active')
+      addAppStateListener.mock.lastCall[1]('active')
       await new Promise(setImmediate)
     }
 
@@ -146,16 +145,16 @@ describe('addPurchaseListener', () => {
   test('reports a purchase from a store event', () => {
     const { listener } = startListening()
 
-    nativeModule.addListener.mock.lastCall?.[1]({ purchases: [buildNativePurchase()] })
+    StoreBilling.addListener.mock.lastCall[1]({ purchases: [createNativePurchase()] })
 
     expect(listener.mock.calls).toEqual([[PURCHASE]])
   })
 
   test('reports only unacknowledged purchases on entering the foreground', async () => {
     const { listener, enterForeground } = startListening()
-    nativeModule.getPurchases.mockResolvedValue([
-      buildNativePurchase({ state: 'unacknowledged' }),
-      buildNativePurchase({ transactionId: '2' }),
+    StoreBilling.getPurchases.mockResolvedValue([
+      createNativePurchase({ state: 'unacknowledged' }),
+      createNativePurchase({ transactionId: '2' }),
     ])
 
     await enterForeground()
@@ -165,7 +164,7 @@ describe('addPurchaseListener', () => {
 
   test('reports nothing from a query that finishes after the removal', async () => {
     const { listener, removeListener, enterForeground } = startListening()
-    nativeModule.getPurchases.mockResolvedValue([buildNativePurchase({ state: 'unacknowledged' })])
+    StoreBilling.getPurchases.mockResolvedValue([createNativePurchase({ state: 'unacknowledged' })])
 
     const foregroundQuery = enterForeground()
     removeListener()
