@@ -14,3 +14,10 @@ export function createReply(body, headers = {}) {
 export function createErrorReply(status, reason, details = {}) {
   return [status, { reason, message: reason, ...details }]
 }
+
+/** Answers the sync requests, so that the app is online. */
+export function mockSync(user, { farm, revision, permissions }) {
+  mockApi.onGet('/me').reply(() => createReply(user))
+  mockApi.onGet('/farms').reply(() => createReply([{ ...farm, revision, permissions }]))
+  mockApi.onGet(`/farms/${farm.id}/snapshot`).reply(304)
+}

@@ -4,8 +4,9 @@ import { Linking } from 'react-native'
 import { getUserKey, readJson } from '@/store/storage'
 import { createPermissions, createSnapshot, createUser, USER_ID } from '@/testing/factories'
 import { createReply, mockApi } from '@/testing/mockApi'
+import { createUnsentQueue } from '@/testing/queues'
 import { fillField, pressButton, pressControl, renderApp } from '@/testing/renderApp'
-import { ACTIVE_STATUS, createUnsentQueue, LAPSED_STATUS } from '@/testing/sharing'
+import { ACTIVE_STATUS, LAPSED_STATUS } from '@/testing/subscription'
 
 async function openAccount(options) {
   await renderApp(options)

@@ -1,19 +1,11 @@
 import { screen } from '@testing-library/react-native'
 
 import { createUser } from '@/testing/factories'
-import { createErrorReply, createReply, mockApi } from '@/testing/mockApi'
+import { createErrorReply, mockApi } from '@/testing/mockApi'
 import { fillField, pressButton, renderApp } from '@/testing/renderApp'
+import { requestCode, signInWithCode } from '@/testing/signIn'
 
-async function requestCode(email = 'sam@example.com') {
-  mockApi.onPost('/auth/request').reply(204)
-  await renderApp({ user: null })
-  await fillField('Email address', email)
-  await pressButton('Email me a code')
-}
-
-function acceptCode(user) {
-  mockApi.onPost('/auth/verify').reply(() => createReply({ token: 'token', user }))
-}
+beforeEach(() => renderApp({ user: null }))
 
 test('an invalid email is named beside its field', async () => {
   await requestCode('sam@example')
@@ -28,19 +20,13 @@ test('the email is trimmed and lowercased', async () => {
 })
 
 test('a pasted code with a space signs in', async () => {
-  acceptCode(createUser())
-  await requestCode()
-
-  await fillField('6-digit code', '123 456')
+  await signInWithCode(createUser(), '123 456')
 
   expect(screen.getByRole('heading', { name: 'Your farms' })).toBeOnTheScreen()
 })
 
 test('a first sign-in asks for a name', async () => {
-  acceptCode(createUser({ displayName: null }))
-  await requestCode()
-
-  await fillField('6-digit code', '123456')
+  await signInWithCode(createUser({ displayName: null }))
 
   expect(screen.getByLabelText('Your name')).toBeOnTheScreen()
 })

@@ -16,6 +16,7 @@ test('a bin shows its room left', async () => {
 test('a viewer sees no edit control', async () => {
   await openBinDetail([{}], { permissions: createPermissions({ role: 'viewer' }) })
 
+  expect(screen.getByRole('heading', { name: 'Bin 1' })).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: /Edit|Load in|Load out|More|Set/ })).toBeNull()
 })
 

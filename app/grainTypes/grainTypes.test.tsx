@@ -55,7 +55,8 @@ test('an unused custom grain can be deleted', async () => {
 
   await deleteRye()
 
-  expect(screen.getAllByText(/lb\/bu/)).toHaveLength(1)
+  expect(screen.getByRole('button', { name: /^Wheat/ })).toBeOnTheScreen()
+  expect(screen.queryByRole('button', { name: /^Rye/ })).toBeNull()
 })
 
 test('a grain that a bin holds cannot be deleted', async () => {

@@ -2,9 +2,10 @@ import { act, screen } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
 import { createUser } from '@/testing/factories'
+import { createInvitation, INVITATION_ID } from '@/testing/invitations'
 import { createErrorReply, createReply, mockApi } from '@/testing/mockApi'
-import { fillField, flushUpdates, pressButton, pressControl, renderApp } from '@/testing/renderApp'
-import { createInvitation, INVITATION_ID } from '@/testing/sharing'
+import { flushUpdates, pressButton, pressControl, renderApp } from '@/testing/renderApp'
+import { signInWithCode } from '@/testing/signIn'
 
 const INVITATION_PATH = `/invitations/${INVITATION_ID}`
 const INVITATION_TITLE = 'Dana invited you to Coulee Acres'
@@ -17,14 +18,6 @@ async function openLink(url = `binstead://invitations/${INVITATION_ID}`) {
   const listeners = Linking.addEventListener.mock.calls.map(([, listener]) => listener)
   act(() => listeners.forEach((listener) => listener({ url })))
   await flushUpdates()
-}
-
-async function signInAs(user) {
-  mockApi.onPost('/auth/request').reply(204)
-  mockApi.onPost('/auth/verify').reply(() => createReply({ token: 'token', user }))
-  await fillField('Email address', user.email)
-  await pressButton('Email me a code')
-  await fillField('6-digit code', '123456')
 }
 
 test('the Farm list shows a pending invitation with its sender and expiry', async () => {
@@ -53,7 +46,7 @@ test('a link opens its invitation after sign-in', async () => {
   await renderApp({ user: null })
 
   await openLink()
-  await signInAs(createUser())
+  await signInWithCode(createUser())
 
   expect(await screen.findByText(INVITATION_TITLE)).toBeOnTheScreen()
 })
@@ -66,7 +59,7 @@ test('a handled link does not open at the next sign-in', async () => {
   await pressControl('tab', 'Account')
   await pressButton('Sign out')
   await pressButton('Sign out now')
-  await signInAs(createUser())
+  await signInWithCode(createUser())
 
   expect(screen.getByRole('heading', { name: 'Your farms' })).toBeOnTheScreen()
 })
@@ -113,7 +106,7 @@ test('the invitation opens again after switching account', async () => {
   await pressButton('Sign out and switch')
   await pressButton('Sign out now')
   mockInvitation()
-  await signInAs(createUser({ id: 'user-2', email: 'lee@example.com' }))
+  await signInWithCode(createUser({ id: 'user-2', email: 'lee@example.com' }))
 
   expect(await screen.findByText(INVITATION_TITLE)).toBeOnTheScreen()
 })

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native'
 
 import { createMember, createPermissions, createSnapshot, createUser } from '@/testing/factories'
-import { createErrorReply, createReply, mockApi } from '@/testing/mockApi'
+import { createInvitation, INVITATION_ID } from '@/testing/invitations'
+import { createErrorReply, createReply, mockApi, mockSync } from '@/testing/mockApi'
+import { createUnsentQueue } from '@/testing/queues'
 import { fillField, pressButton, pressControl, renderFarm } from '@/testing/renderApp'
 import { getQueuedMutations } from '@/testing/session'
-import { createInvitation, createUnsentQueue, INVITATION_ID, mockSync } from '@/testing/sharing'
 
 /** The farm has the current user, with `role`, and Dana. One of the two is its owner. */
 async function openMembers({ role = 'owner', isReadOnly = false, isOnline = true, queue } = {}) {
@@ -24,10 +25,15 @@ async function openMembers({ role = 'owner', isReadOnly = false, isOnline = true
   await pressButton('Members')
 }
 
-test('the list is readable offline, and inviting is disabled', async () => {
+test('the list is readable offline', async () => {
   await openMembers({ isOnline: false })
 
   expect(screen.getByText('dana@example.com')).toBeOnTheScreen()
+})
+
+test('inviting needs a connection', async () => {
+  await openMembers({ isOnline: false })
+
   expect(screen.getByText('Changing members needs a connection')).toBeOnTheScreen()
   expect(screen.getByRole('button', { name: 'Invite someone' })).toBeDisabled()
 })
@@ -60,7 +66,8 @@ test('a refused invitation keeps the email and names the cause', async () => {
   await fillField('Their email address', 'sam@example.com')
   await pressButton('Send invitation')
 
-  expect(screen.getAllByText("You can't invite yourself")).not.toHaveLength(0)
+  const [fieldError] = screen.getAllByRole('alert')
+  expect(fieldError).toHaveTextContent("You can't invite yourself")
   expect(screen.getByDisplayValue('sam@example.com')).toBeOnTheScreen()
 })
 
@@ -84,7 +91,7 @@ test('cancelling a removal sends no request', async () => {
   expect(mockApi.history.delete).toEqual([])
 })
 
-test('a read-only farm allows a removal but no role change', async () => {
+test('on a read-only farm, a member can only be removed', async () => {
   await openMembers({ isReadOnly: true })
 
   await pressButton(/^Manage Dana/)

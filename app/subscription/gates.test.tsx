@@ -2,7 +2,11 @@ import { screen } from '@testing-library/react-native'
 
 import { createPermissions, createSnapshot, createUser } from '@/testing/factories'
 import { pressButton, renderApp, renderFarm } from '@/testing/renderApp'
-import { createFreeSnapshot, createFreeUser, LAPSED_STATUS } from '@/testing/sharing'
+import { createFreeSnapshot, createFreeUser, LAPSED_STATUS } from '@/testing/subscription'
+
+function renderReadOnlyFarm(role) {
+  return renderFarm(createFreeSnapshot({ role, isReadOnly: true }), { user: createFreeUser() })
+}
 
 test.each(['Truckloads', 'Calculator'])('%s shows the paywall on the free plan', async (name) => {
   await renderFarm(createFreeSnapshot(), { user: createFreeUser() })
@@ -45,12 +49,15 @@ test('a cached subscription ends at its expiry without a connection', async () =
   expect(screen.getByText('The free plan has one farm.')).toBeOnTheScreen()
 })
 
-test.each([
-  ['owner', 1],
-  ['editor', 0],
-])('a read-only farm shows its %s %i Subscribe buttons', async (role, expectedCount) => {
-  await renderFarm(createFreeSnapshot({ role, isReadOnly: true }), { user: createFreeUser() })
+test('a read-only farm offers its owner a subscription', async () => {
+  await renderReadOnlyFarm('owner')
+
+  expect(screen.getByRole('button', { name: 'Subscribe' })).toBeOnTheScreen()
+})
+
+test('a read-only farm offers an editor no subscription', async () => {
+  await renderReadOnlyFarm('editor')
 
   expect(screen.getByText('This farm is read-only')).toBeOnTheScreen()
-  expect(screen.queryAllByRole('button', { name: 'Subscribe' })).toHaveLength(expectedCount)
+  expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull()
 })

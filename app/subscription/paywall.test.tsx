@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native'
 
 import { createServices } from '@/testing/createServices'
-import { createErrorReply, createReply, mockApi } from '@/testing/mockApi'
+import { createErrorReply, createReply, mockApi, mockSync } from '@/testing/mockApi'
 import { pressButton, renderApp } from '@/testing/renderApp'
 import {
   createFreeSnapshot,
   createFreeUser,
   LAPSED_STATUS,
-  mockSync,
   mockVerification,
   PURCHASE,
-} from '@/testing/sharing'
+} from '@/testing/subscription'
 
 /** A store that approves a payment and then reports it as an existing purchase. */
 function createApprovingBilling() {
@@ -24,7 +23,8 @@ function createApprovingBilling() {
   }
 }
 
-async function openSecondFarmForm(billing = {}) {
+/** Asks for a second farm on the free plan, and returns the billing service. */
+async function openPaywall(billing = {}) {
   const user = createFreeUser()
   const snapshot = createFreeSnapshot()
   mockSync(user, snapshot)
@@ -35,25 +35,32 @@ async function openSecondFarmForm(billing = {}) {
 }
 
 test("the paywall shows the store's price and period", async () => {
-  await openSecondFarmForm({
+  await openPaywall({
     getProduct: async () => ({ displayPrice: '9,99 €', period: 'month' }),
   })
 
   expect(await screen.findByText('9,99 € a month. Renews until you cancel.')).toBeOnTheScreen()
 })
 
-test("a purchase is made for the user's billing account and opens the gated form", async () => {
-  mockVerification()
-  const billing = await openSecondFarmForm(createApprovingBilling())
+test("a purchase is made for the user's billing account", async () => {
+  const billing = await openPaywall(createApprovingBilling())
 
   await pressButton('Subscribe')
 
   expect(billing.purchase).toHaveBeenCalledWith('billing-1')
+})
+
+test('a verified purchase opens the gated form', async () => {
+  mockVerification()
+  await openPaywall(createApprovingBilling())
+
+  await pressButton('Subscribe')
+
   expect(screen.getByLabelText('Farm name')).toBeOnTheScreen()
 })
 
 test('a cancelled purchase shows no message', async () => {
-  await openSecondFarmForm({ purchase: async () => ({ status: 'cancelled' }) })
+  await openPaywall({ purchase: async () => ({ status: 'cancelled' }) })
 
   await pressButton('Subscribe')
 
@@ -65,26 +72,34 @@ test.each([
   ['pending', async () => ({ status: 'pending' }), /^Waiting for your payment/],
   ['failed', () => Promise.reject(new Error('declined')), /^The store couldn't finish that/],
 ])('a %s payment has its own message', async (_status, purchase, expectedText) => {
-  await openSecondFarmForm({ purchase })
+  await openPaywall({ purchase })
 
   await pressButton('Subscribe')
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedText)
 })
 
-test('a verification timeout offers a retry and leaves the transaction unfinished', async () => {
+test('a verification timeout says that there is no second charge', async () => {
   mockApi.onPost('/subscription/verify').timeout()
-  const billing = await openSecondFarmForm(createApprovingBilling())
+  await openPaywall(createApprovingBilling())
 
   await pressButton('Subscribe')
 
   expect(screen.getByRole('alert')).toHaveTextContent(/You won't be charged twice/)
+})
+
+test('a verification timeout leaves the transaction unfinished', async () => {
+  mockApi.onPost('/subscription/verify').timeout()
+  const billing = await openPaywall(createApprovingBilling())
+
+  await pressButton('Subscribe')
+
   expect(billing.finishTransaction).not.toHaveBeenCalled()
 })
 
 test('retrying a verification starts no second payment', async () => {
   mockVerification(createErrorReply(503, 'storeUnavailable'))
-  const billing = await openSecondFarmForm(createApprovingBilling())
+  const billing = await openPaywall(createApprovingBilling())
   await pressButton('Subscribe')
 
   await pressButton('Try again')
@@ -101,7 +116,7 @@ test.each([
   ['an expired', createReply(LAPSED_STATUS), /^No active subscription found/],
 ])('restoring %s purchase says why it unlocks nothing', async (_kind, reply, expectedText) => {
   mockVerification(reply)
-  await openSecondFarmForm({ restore: async () => [PURCHASE] })
+  await openPaywall({ restore: async () => [PURCHASE] })
 
   await pressButton('Restore purchase')
 
@@ -110,7 +125,7 @@ test.each([
 
 test('the price loads on Retry after a store failure', async () => {
   const getProduct = jest.fn().mockRejectedValue(new Error('unavailable'))
-  await openSecondFarmForm({ getProduct })
+  await openPaywall({ getProduct })
   getProduct.mockResolvedValue({ displayPrice: '$5', period: 'month' })
 
   await pressButton('Retry')

@@ -5,7 +5,7 @@ import { requireUser } from '@/store/useSessionStore'
 import { createServices } from '@/testing/createServices'
 import { createErrorReply, createReply, mockApi } from '@/testing/mockApi'
 import { flushUpdates, renderApp } from '@/testing/renderApp'
-import { createFreeUser, LAPSED_STATUS, mockVerification, PURCHASE } from '@/testing/sharing'
+import { createFreeUser, LAPSED_STATUS, mockVerification, PURCHASE } from '@/testing/subscription'
 
 async function launchApp(billing = { getStatus: async () => [PURCHASE] }) {
   const services = await renderApp({

@@ -1,22 +1,15 @@
 import { screen } from '@testing-library/react-native'
 
 import { createSetStockChange } from '@/domain/adjustments'
-import {
-  createBin,
-  createLoad,
-  createLoadChange,
-  createMutation,
-  createSnapshot,
-} from '@/testing/factories'
+import { createBin, createLoad, createLoadChange, createSnapshot } from '@/testing/factories'
 import { createVoidChange } from '@/testing/ledgerChanges'
 import { createReply, mockApi } from '@/testing/mockApi'
+import { createFailedQueue } from '@/testing/queues'
 import { fillField, pressButton, renderApp } from '@/testing/renderApp'
 import { getQueuedMutations } from '@/testing/session'
 
 async function openFailedList(change, reason, { snapshots = [createSnapshot()], ...details } = {}) {
-  const rejection = { reason, message: reason, ...details }
-  const queue = [{ status: 'failed', mutation: createMutation(change), rejection, dependents: [] }]
-  await renderApp({ snapshots, queue })
+  await renderApp({ snapshots, queue: createFailedQueue(change, reason, details) })
   await pressButton(/saved/)
 }
 

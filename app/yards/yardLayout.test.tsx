@@ -3,11 +3,11 @@ import { screen } from '@testing-library/react-native'
 import {
   createBin,
   createElement,
-  createMutation,
   createPermissions,
   createSnapshot,
   createYard,
 } from '@/testing/factories'
+import { createFailedQueue } from '@/testing/queues'
 import { pressButton } from '@/testing/renderApp'
 import { getQueuedMutations } from '@/testing/session'
 import { dragOnMap, performElementAction, renderLayout } from '@/testing/yardLayout'
@@ -133,9 +133,7 @@ test.each([
 })
 
 test('the header counts the changes that failed', async () => {
-  const mutation = createMutation({ type: 'deleteElement', elementId: 'element-1' })
-  const rejection = { reason: 'binNotEmpty', message: 'binNotEmpty' }
-  const queue = [{ status: 'failed', mutation, rejection, dependents: [] }]
+  const queue = createFailedQueue({ type: 'deleteElement', elementId: 'element-1' }, 'binNotEmpty')
 
   await renderLayout(createSnapshot(), { queue })
 

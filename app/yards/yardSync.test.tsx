@@ -10,8 +10,7 @@ import {
   createYard,
   FARM_ID,
 } from '@/testing/factories'
-import { createReply, mockApi } from '@/testing/mockApi'
-import { mockSync } from '@/testing/sharing'
+import { createReply, mockApi, mockSync } from '@/testing/mockApi'
 import { dragOnMap, renderLayout } from '@/testing/yardLayout'
 
 /** 300 elements in rows of 20: bins, sheds and roads in turn. */

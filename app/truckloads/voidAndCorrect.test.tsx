@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native'
+
+import { createLoad, createPermissions } from '@/testing/factories'
+import { openLoadLog } from '@/testing/farmScreens'
+import { fillField, pressButton } from '@/testing/renderApp'
+import { getQueuedMutations } from '@/testing/session'
+
+async function openLoad(loadOverrides = {}, snapshotOverrides = {}) {
+  const recentEntries = [createLoad(loadOverrides)]
+  await openLoadLog([{ currentBu: 1200 }], { recentEntries, ...snapshotOverrides })
+  await pressButton(/^Wheat into/)
+}
+
+test('a void needs a reason', async () => {
+  await openLoad()
+
+  await pressButton('Void')
+  await pressButton('Void this load')
+
+  expect(screen.getByText('Give a reason')).toBeOnTheScreen()
+})
+
+test('a voided load stays in the log with its reason', async () => {
+  await openLoad()
+
+  await pressButton('Void')
+  await fillField('Reason', 'Logged twice')
+  await pressButton('Void this load')
+
+  expect(screen.getByText(/Voided: Logged twice/)).toBeOnTheScreen()
+})
+
+test('a void before a set amount says that the bin is unchanged', async () => {
+  await openLoad({ affectsStock: false })
+
+  await pressButton('Void')
+
+  expect(screen.getByText(/Bin 1 stays at 1,200 bu/)).toBeOnTheScreen()
+})
+
+test('a correction reopens with the typed figure', async () => {
+  await openLoad({ netKg: 27_400, testWeightLbPerBu: 60, bushels: 1006.8 })
+
+  await pressButton('Correct')
+
+  expect(screen.getByLabelText('Net weight')).toHaveDisplayValue('27400')
+})
+
+test("a correction keeps the load's unit and test weight", async () => {
+  await openLoad({ netKg: 27_400, testWeightLbPerBu: 58, bushels: 1041.5 })
+
+  await pressButton('Correct')
+  await fillField('Net weight', '27000')
+  await pressButton('Save correction')
+
+  expect(getQueuedMutations()).toMatchObject([{ body: { netKg: 27_000, testWeightLbPerBu: 58 } }])
+})
+
+test("a deleted bin's load cannot be voided", async () => {
+  await openLoad({ binId: 'deleted-bin' })
+
+  expect(screen.queryByRole('button', { name: 'Void' })).toBeNull()
+})
+
+test('a viewer cannot void a load', async () => {
+  await openLoad({}, { permissions: createPermissions({ role: 'viewer' }) })
+
+  expect(screen.queryByRole('button', { name: 'Void' })).toBeNull()
+})
+
+test("a change of unit keeps a saved load's tare", async () => {
+  await openLoad({ grossLb: 41_000, tareLb: 13_600, testWeightLbPerBu: 60, bushels: 456.7 })
+  await pressButton('Correct')
+
+  await pressButton('Use kg')
+
+  expect(screen.getByLabelText('Tare')).toHaveDisplayValue('13600')
+})
