@@ -1,10 +1,10 @@
 import { expect, test } from '@playwright/test'
 
 import {
-  addBin,
   createAccount,
   createEmail,
   createFarm,
+  createFarmWithBin,
   fetchSnapshot,
   inviteMember,
   readMailbox,
@@ -47,8 +47,7 @@ test(
   'an invited viewer has a Viewer badge and cannot edit the layout',
   { tag: '@acceptance' },
   async ({ page }) => {
-    const farm = await createFarm()
-    await addBin(farm, { currentBu: 1200 })
+    const farm = await createFarmWithBin({ currentBu: 1200 })
     const { layoutElements } = await fetchSnapshot(farm)
     const viewer = await createAccount({ displayName: 'Dana' })
     await inviteViewer(page, farm, viewer.email)

@@ -29,10 +29,8 @@ test(
   async ({ page }) => {
     const farm = await createFarm()
     await openLayout(page, farm)
-    const [binPoint, shedPoint] = [
-      { x: 110, y: 240 },
-      { x: 270, y: 420 },
-    ]
+    const binPoint = { x: 110, y: 240 }
+    const shedPoint = { x: 270, y: 420 }
 
     await dragFromPalette(page, 'round bin', binPoint)
     await dragFromPalette(page, 'shed', shedPoint)

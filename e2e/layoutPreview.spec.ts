@@ -1,13 +1,12 @@
 import { expect, test } from '@playwright/test'
 
-import { addBin, createFarm } from './support/api'
+import { createFarm, createFarmWithBin } from './support/api'
 import { getButton, getByRole, getField, getText, openFarm } from './support/app'
 import { expectSavedElements } from './support/layout'
 import { dragFinger, getCenter, offsetPoint } from './support/touch'
 
 async function openFarmWithBin(page) {
-  const farm = await createFarm()
-  await addBin(farm, { currentBu: 6200 })
+  const farm = await createFarmWithBin({ currentBu: 6200 })
   await openFarm(page, farm)
   return { farm, bin: getButton(page, 'Bin 1, wheat, 62% full') }
 }

@@ -1,15 +1,14 @@
-import { expect, test } from '@playwright/test'
+import { expect } from '@playwright/test'
 
-import { addBin, addMember, createFarm, fetchSnapshot } from './support/api'
+import { addMember, createFarm, createFarmWithBin, fetchSnapshot } from './support/api'
 import { getButton, getText, openFarm } from './support/app'
+import { test } from './support/fixtures'
 import { openMembers, readStoredText } from './support/members'
 
-test("a role change reaches the member's open app", async ({ page, browser }) => {
-  const farm = await createFarm()
-  await addBin(farm)
+test("a role change reaches the member's open app", async ({ page, ownerPage }) => {
+  const farm = await createFarmWithBin()
   await openFarm(page, farm, await addMember(farm, 'editor'))
   await expect(getButton(page, 'New load')).toBeVisible()
-  const ownerPage = await browser.newPage()
   await openMembers(ownerPage, farm)
 
   await getButton(ownerPage, /^Manage Dana/).tap()
@@ -17,14 +16,15 @@ test("a role change reaches the member's open app", async ({ page, browser }) =>
 
   await expect(getButton(ownerPage, /^Manage Dana, viewer/)).toBeVisible()
   await expect(getButton(page, 'New load')).toBeHidden()
-  await ownerPage.close()
 })
 
-test("a removal reaches the member's open app and erases its cache", async ({ page, browser }) => {
+test("a removal reaches the member's open app and erases its cache", async ({
+  page,
+  ownerPage,
+}) => {
   const farm = await createFarm()
   await openFarm(page, farm, await addMember(farm, 'editor'))
   expect(await readStoredText(page)).toContain(farm.name)
-  const ownerPage = await browser.newPage()
   await openMembers(ownerPage, farm)
 
   await getButton(ownerPage, /^Manage Dana/).tap()
@@ -34,7 +34,6 @@ test("a removal reaches the member's open app and erases its cache", async ({ pa
   await expect(getText(ownerPage, '1 member')).toBeVisible()
   await expect(getText(page, 'This farm is gone')).toBeVisible()
   await expect.poll(() => readStoredText(page)).not.toContain(farm.name)
-  await ownerPage.close()
 })
 
 test('a member leaves a farm', async ({ page }) => {

@@ -1,8 +1,16 @@
-import { expect, test } from '@playwright/test'
+import { expect } from '@playwright/test'
 
-import { addBin, addMember, createFarm, fetchSnapshot, logLoad } from './support/api'
+import {
+  addBin,
+  addMember,
+  createFarm,
+  createFarmWithBin,
+  fetchSnapshot,
+  logLoad,
+} from './support/api'
 import { blockApi, getButton, getField, getText, openFarm } from './support/app'
 import { getRow, openFirstBin, saveNewLoad } from './support/farmScreens'
+import { test } from './support/fixtures'
 import { expectSavedElements, openLayout } from './support/layout'
 
 async function fetchAmounts(farm) {
@@ -13,10 +21,8 @@ async function fetchAmounts(farm) {
 test(
   'an offline load is pending, then reaches a second phone',
   { tag: '@acceptance' },
-  async ({ page, context, browser }) => {
-    const farm = await createFarm()
-    await addBin(farm, { currentBu: 1000 })
-    const ownerPage = await browser.newPage()
+  async ({ page, context, ownerPage }) => {
+    const farm = await createFarmWithBin({ currentBu: 1000 })
     await openFarm(ownerPage, farm)
     await openFarm(page, farm, await addMember(farm, 'editor'))
 
@@ -31,8 +37,7 @@ test(
 )
 
 test('a queued load still counts after a restart with no connection', async ({ page }) => {
-  const farm = await createFarm()
-  await addBin(farm, { currentBu: 1000 })
+  const farm = await createFarmWithBin({ currentBu: 1000 })
   await openFarm(page, farm)
   await blockApi(page)
   await saveNewLoad(page, '900')

@@ -13,6 +13,12 @@ async function createSecondFarm() {
   return farm
 }
 
+/** The button that opens the paywall has the same name, so this waits for the price first. */
+async function buySubscription(page) {
+  await expect(getText(page, PRICE_TEXT)).toBeVisible()
+  await getButton(page, 'Subscribe').tap()
+}
+
 test(
   'the first farm is free, and a second one opens the paywall',
   { tag: '@acceptance' },
@@ -59,8 +65,7 @@ test('a purchase whose verification failed is verified on the next launch', asyn
   await page.route('**/subscription/verify', (route) => route.abort(), { times: 1 })
   await getByRole(page, 'tab', 'Account').tap()
   await getButton(page, 'Subscribe').tap()
-  await expect(getText(page, PRICE_TEXT)).toBeVisible()
-  await getButton(page, 'Subscribe').tap()
+  await buySubscription(page)
   await expect(getText(page, "We couldn't confirm your purchase")).toBeVisible()
 
   await page.reload()
@@ -69,16 +74,23 @@ test('a purchase whose verification failed is verified on the next launch', asyn
   await expect(getText(page, /^Active until/)).toBeVisible()
 })
 
-test('a lapse makes the second farm read-only until a renewal', async ({ page }) => {
+test('a lapse makes the open second farm read-only', async ({ page }) => {
   const farm = await createSecondFarm()
   await openFarm(page, farm)
 
   await expireSubscription(farm.owner)
+
   await expect(getText(page, READ_ONLY_TEXT)).toBeVisible()
   await expect(getButton(page, 'New load')).toBeHidden()
+})
+
+test('a renewal makes the second farm editable again', async ({ page }) => {
+  const farm = await createSecondFarm()
+  await expireSubscription(farm.owner)
+  await openFarm(page, farm)
   await getButton(page, 'Subscribe').tap()
-  await expect(getText(page, PRICE_TEXT)).toBeVisible()
-  await getButton(page, 'Subscribe').tap()
+
+  await buySubscription(page)
 
   await expect(getButton(page, 'New load')).toBeVisible()
   await expect(getText(page, READ_ONLY_TEXT)).toBeHidden()

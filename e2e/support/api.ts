@@ -79,6 +79,13 @@ export async function addBin(
   return bin
 }
 
+/** A subscriber's farm whose only bin is "Bin 1". `binOptions` are those of `addBin`. */
+export async function createFarmWithBin(binOptions = {}) {
+  const farm = await createFarm()
+  await addBin(farm, binOptions)
+  return farm
+}
+
 export async function logLoad(account, bin, fields) {
   const response = await account.api.post(`/bins/${bin.id}/truckloads`, {
     id: randomUUID(),
@@ -106,4 +113,8 @@ export async function addMember(farm, role, displayName = 'Dana') {
 export async function fetchSnapshot(farm) {
   const response = await farm.owner.api.get(`/farms/${farm.id}/snapshot`)
   return response.data
+}
+
+export async function fetchFirstBin(farm) {
+  return (await fetchSnapshot(farm)).bins[0]
 }

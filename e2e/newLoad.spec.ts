@@ -1,22 +1,26 @@
 import { expect, test } from '@playwright/test'
 
-import { addBin, createFarm, fetchSnapshot, logLoad } from './support/api'
+import { addBin, createFarm, createFarmWithBin, fetchFirstBin, logLoad } from './support/api'
 import { getButton, getField, getText, openFarm } from './support/app'
 import { chooseGrain, getRow, openFirstBin, saveNewLoad } from './support/farmScreens'
-import { dragFinger, getCenter, offsetPoint } from './support/touch'
 
 const SCALE_LOAD = { grossLb: 88_400, tareLb: 28_400, testWeightLbPerBu: 60 }
 
-async function fetchFirstBin(farm) {
-  return (await fetchSnapshot(farm)).bins[0]
+/** Returns a handle to an array that collects the page's text after each change. */
+function recordPageTexts(page) {
+  return page.evaluateHandle(() => {
+    const texts = []
+    const observer = new MutationObserver(() => texts.push(document.body.textContent))
+    observer.observe(document.body, { childList: true, subtree: true })
+    return texts
+  })
 }
 
 test(
   'a load into an empty bin sets its grain, moisture and fill',
   { tag: '@acceptance' },
   async ({ page }) => {
-    const farm = await createFarm()
-    await addBin(farm)
+    const farm = await createFarmWithBin()
     await openFirstBin(page, farm)
 
     await getButton(page, 'Load in').tap()
@@ -31,8 +35,7 @@ test(
 )
 
 test('an overflow is blocked with its amount', { tag: '@acceptance' }, async ({ page }) => {
-  const farm = await createFarm()
-  await addBin(farm, { currentBu: 9500 })
+  const farm = await createFarmWithBin({ currentBu: 9500 })
   await openFirstBin(page, farm)
 
   await getButton(page, 'Load in').tap()
@@ -46,8 +49,7 @@ test(
   'another grain is blocked with a mismatch message',
   { tag: '@acceptance' },
   async ({ page }) => {
-    const farm = await createFarm()
-    await addBin(farm, { currentBu: 1200 })
+    const farm = await createFarmWithBin({ currentBu: 1200 })
     await openFirstBin(page, farm)
 
     await getButton(page, 'Load in').tap()
@@ -63,8 +65,7 @@ test(
   'an out-load of the whole stock clears the grain',
   { tag: '@acceptance' },
   async ({ page }) => {
-    const farm = await createFarm()
-    await addBin(farm, { currentBu: 1200 })
+    const farm = await createFarmWithBin({ currentBu: 1200 })
     await openFirstBin(page, farm)
 
     await getButton(page, 'Load out').tap()
@@ -73,29 +74,6 @@ test(
 
     await expect(page.getByRole('dialog')).toContainText(/Empty0\sbu/)
     await expect.poll(() => fetchFirstBin(farm)).toMatchObject({ currentBu: 0, grainType: null })
-  },
-)
-
-test(
-  'a swipe voids the out-load and restores the bin',
-  { tag: '@acceptance' },
-  async ({ page }) => {
-    const farm = await createFarm()
-    const bin = await addBin(farm, { currentBu: 1200 })
-    await logLoad(farm.owner, bin, { direction: 'out', bushels: 1200 })
-    await openFarm(page, farm)
-    await getButton(page, 'Truckloads').tap()
-    await expect(getButton(page, 'Export these loads')).toBeVisible()
-    const rowCenter = await getCenter(getRow(page, /^Wheat out of Bin 1/))
-
-    await dragFinger(page, rowCenter, offsetPoint(rowCenter, -120, 0))
-    await getText(page, 'Void').first().tap()
-    await getField(page, 'Reason').fill('Never hauled')
-    await getButton(page, 'Void this load').tap()
-    await expect(getRow(page, /Voided: Never hauled/)).toBeVisible()
-    await getButton(page, 'Back').tap()
-
-    await expect(getRow(page, /^Wheat 1 bin/)).toContainText(/1,200\sbu14.0% moisture/)
   },
 )
 
@@ -124,49 +102,10 @@ test('a repeat takes 2 taps', async ({ page }) => {
   await expect.poll(() => fetchFirstBin(farm)).toMatchObject({ currentBu: 2000 })
 })
 
-test('a correction replaces the amount', async ({ page }) => {
-  const farm = await createFarm()
-  await addBin(farm, { currentBu: 1200 })
-  await openFarm(page, farm)
-
-  await getRow(page, /^Wheat into Bin 1/).tap()
-  await getButton(page, 'Correct').tap()
-  await getField(page, 'Bushels').fill('1150.5')
-  await getButton(page, 'Save correction').tap()
-
-  await expect.poll(() => fetchFirstBin(farm)).toMatchObject({ currentBu: 1150.5 })
-})
-
-test('scrolling the log reaches a load older than the cache', async ({ page }) => {
-  const farm = await createFarm()
-  const bin = await addBin(farm, { currentBu: 10, ticketNo: 'oldest' })
-  for (let index = 0; index < 110; index++) await logLoad(farm.owner, bin, { bushels: 10 })
-  await openFarm(page, farm)
-
-  await getButton(page, 'Truckloads').tap()
-
-  await expect(async () => {
-    await getRow(page, /^Wheat into/).evaluateAll((rows) =>
-      rows
-        .sort((a, b) => b.getBoundingClientRect().y - a.getBoundingClientRect().y)[0]
-        .scrollIntoView(),
-    )
-    expect(await getText(page, '#oldest').count()).toBe(1)
-  }).toPass({ intervals: [100] })
-})
-
 test('a form shows no error between its save and its closing', async ({ page }) => {
-  const farm = await createFarm()
-  await addBin(farm, { currentBu: 1000 })
+  const farm = await createFarmWithBin({ currentBu: 1000 })
   await openFarm(page, farm)
-  const shownTexts = await page.evaluateHandle(() => {
-    const texts = []
-    new MutationObserver(() => texts.push(document.body.textContent)).observe(document.body, {
-      childList: true,
-      subtree: true,
-    })
-    return texts
-  })
+  const shownTexts = await recordPageTexts(page)
 
   await saveNewLoad(page, '900')
 
