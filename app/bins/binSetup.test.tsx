@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native'
 
+import { createBin, createYard } from '@/testing/factories'
 import { openBinDetail, openFarmHome } from '@/testing/farmScreens'
 import { fillField, pressButton, pressControl } from '@/testing/renderApp'
 import { getQueuedMutations } from '@/testing/session'
 
-async function openNewBinForm() {
-  await openFarmHome()
+async function openNewBinForm(snapshotOverrides = {}) {
+  await openFarmHome([{}], snapshotOverrides)
   await pressButton('All bins')
   await pressButton('Add bin')
 }
@@ -53,6 +54,17 @@ test("another shape's dimension is not saved", async () => {
   expect(getQueuedMutations().at(-1).body).toMatchObject({ shape: 'rectFlat', diameter: null })
 })
 
+test('on a farm with two yards, a new bin goes to the chosen one', async () => {
+  await openNewBinForm({ yards: [createYard(), createYard({ id: 'yard-2', name: 'East yard' })] })
+
+  await pressButton('East yard')
+  await fillField('Diameter', '30')
+  await fillField('Eave height', '20')
+  await pressButton('Save bin')
+
+  expect(getQueuedMutations().at(-1)).toMatchObject({ type: 'createBin', yardId: 'yard-2' })
+})
+
 test('a rename sends only the name', async () => {
   await openBinEditForm()
 
@@ -60,6 +72,27 @@ test('a rename sends only the name', async () => {
   await pressButton('Save bin')
 
   expect(getQueuedMutations()[0].body).toEqual({ name: 'Big steel' })
+})
+
+test('a changed dimension is sent with its shape and unit', async () => {
+  await openBinEditForm()
+
+  await fillField('Eave height', '24')
+  await pressButton('Save bin')
+
+  expect(getQueuedMutations()).toMatchObject([
+    { body: { shape: 'roundFlat', unit: 'ft', eaveHeight: 24 } },
+  ])
+})
+
+test('a widened bin moves clear of its neighbor', async () => {
+  await openBinDetail([{}, {}])
+  await pressButton('Edit bin setup')
+
+  await fillField('Diameter', '48')
+  await pressButton('Save bin')
+
+  expect(getQueuedMutations()).toMatchObject([{ type: 'updateBin' }, { type: 'updateElement' }])
 })
 
 test('a capacity below the stock is refused', async () => {

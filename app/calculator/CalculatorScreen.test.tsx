@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native'
 
+import { createYard } from '@/testing/factories'
 import { openFarmHome } from '@/testing/farmScreens'
-import { fillField, pressButton } from '@/testing/renderApp'
+import { fillField, pressButton, pressControl } from '@/testing/renderApp'
 
 async function enterIntake(bins, text) {
   await openFarmHome(bins)
@@ -26,6 +27,16 @@ test('in a mixed yard, picking the grain counts only the bins that can take it',
 
   await pressButton('Pick the grain')
   await pressButton('Corn')
+
+  expect(screen.getByText('16,000 bu free')).toBeOnTheScreen()
+})
+
+test("choosing a yard counts only that yard's bins", async () => {
+  const yards = [createYard(), createYard({ id: 'yard-2', name: 'East yard' })]
+  await openFarmHome([{}, { yardId: 'yard-2' }, { yardId: 'yard-2', currentBu: 4000 }], { yards })
+  await pressButton('Calculator')
+
+  await pressControl('radio', 'East yard')
 
   expect(screen.getByText('16,000 bu free')).toBeOnTheScreen()
 })

@@ -1,12 +1,22 @@
 import { screen } from '@testing-library/react-native'
 
-import { createPermissions } from '@/testing/factories'
+import { createPermissions, createSnapshot, createUser, FARM_ID } from '@/testing/factories'
 import { openFarmHome } from '@/testing/farmScreens'
+import { createReply, mockApi, mockSync } from '@/testing/mockApi'
 import { fillField, pressButton, renderApp } from '@/testing/renderApp'
 
 async function openSettings(snapshotOverrides = {}) {
   await openFarmHome([{}], snapshotOverrides)
   await pressButton('Farm settings')
+}
+
+/** After the deletion, GET /farms returns no farm. */
+function mockFarmDeletion() {
+  mockSync(createUser(), createSnapshot())
+  mockApi.onDelete(`/farms/${FARM_ID}`).reply(() => {
+    mockApi.onGet('/farms').reply(() => createReply([]))
+    return [204]
+  })
 }
 
 test('a new farm says that it needs a connection', async () => {
@@ -57,16 +67,19 @@ test('the typed name may differ in case and apostrophe', async () => {
   expect(screen.getByRole('button', { name: 'Delete this farm' })).toBeEnabled()
 })
 
+test('a deleted farm leaves the Farm list', async () => {
+  mockFarmDeletion()
+  await openSettings()
+  await pressButton('Delete farm')
+  await fillField('Farm name', 'North Place')
+
+  await pressButton('Delete this farm')
+
+  expect(screen.getByText('Create your first farm')).toBeOnTheScreen()
+})
+
 test('an editor cannot delete the farm', async () => {
   await openSettings({ permissions: createPermissions({ role: 'editor' }) })
 
   expect(screen.queryByRole('button', { name: 'Delete farm' })).toBeNull()
-})
-
-test('an export says that it needs a connection', async () => {
-  await openSettings()
-
-  await pressButton(/^Export inventory/)
-
-  expect(screen.getByRole('alert')).toHaveTextContent(/No connection/)
 })

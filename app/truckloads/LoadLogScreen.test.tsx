@@ -49,6 +49,19 @@ test('the direction filter hides the other direction', async () => {
   expect(screen.getByRole('button', { name: /^Wheat/ })).toHaveTextContent(/out of Bin 1/)
 })
 
+test('the Today filter keeps the local day', async () => {
+  const recentEntries = [
+    createLoad({ occurredAt: '2026-09-14T06:00:00Z', ticketNo: 'today' }),
+    createLoad({ occurredAt: '2026-09-14T05:59:00Z', ticketNo: 'yesterday' }),
+  ]
+  await openLoadLog([{}], { recentEntries })
+
+  await pressButton('Dates: All dates')
+  await pressButton('Today')
+
+  expect(screen.getByRole('button', { name: /^Wheat/ })).toHaveTextContent(/#today/)
+})
+
 test('chosen dates cover whole local days', async () => {
   await openLoadLog()
 

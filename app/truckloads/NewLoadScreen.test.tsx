@@ -128,6 +128,17 @@ test('a repeat copies the weights but not the ticket number', async () => {
   ])
 })
 
+test('a recent field is chosen with one tap', async () => {
+  await openLoadForm([WHEAT_BIN], {
+    recentEntries: [createLoad({ counterparty: 'Creek field', loggedBy: 'user-2' })],
+  })
+  await pressButton('Add the field')
+
+  await pressButton('Creek field')
+
+  expect(screen.getByLabelText('From (field)')).toHaveDisplayValue('Creek field')
+})
+
 test('leaving a filled form asks first', async () => {
   await openLoadForm([WHEAT_BIN])
   await fillField('Bushels', '900')

@@ -38,6 +38,16 @@ test('a void before a set amount says that the bin is unchanged', async () => {
   expect(screen.getByText(/Bin 1 stays at 1,200 bu/)).toBeOnTheScreen()
 })
 
+test('a void of grain that has since been hauled out says what to do first', async () => {
+  const loadOut = createLoad({ direction: 'out', bushels: 700, ledgerIndex: 2, resultingBu: 500 })
+  await openLoadLog([{ currentBu: 500 }], { recentEntries: [loadOut, createLoad()] })
+  await pressButton(/^Wheat into/)
+
+  await pressButton('Void')
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Void or correct the later loads first/)
+})
+
 test('a correction reopens with the typed figure', async () => {
   await openLoad({ netKg: 27_400, testWeightLbPerBu: 60, bushels: 1006.8 })
 
