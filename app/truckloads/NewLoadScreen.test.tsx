@@ -42,6 +42,7 @@ test('a double tap on Save logs one load', async () => {
   await flushUpdates()
 
   expect(getQueuedMutations()).toHaveLength(1)
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Load saved/)
 })
 
 test('the form shows what the bin will hold', async () => {
