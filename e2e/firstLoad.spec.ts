@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test'
 
 import { createEmail } from './support/api'
 import { getButton, getByRole, getField, launchApp, signInWithCode } from './support/app'
-import { chooseGrain, getRow } from './support/farmScreens'
+import { chooseGrain, getRow, waitForBinSheet } from './support/farmScreens'
 
 test("a new owner's first load shows everywhere after a restart", async ({ page }) => {
   await test.step('sign up', async () => {
@@ -32,6 +32,7 @@ test("a new owner's first load shows everywhere after a restart", async ({ page 
   })
   await test.step('subscribe and log a load', async () => {
     await getRow(page, /^Bin 1/).tap()
+    await waitForBinSheet(page)
     await getButton(page, 'Load in').tap()
     await getButton(page, 'Subscribe').tap()
     await getField(page, 'Bushels').fill('1,200')
@@ -45,6 +46,7 @@ test("a new owner's first load shows everywhere after a restart", async ({ page 
 
   await getRow(page, /^Wheat 1 bin 1,200\sbu 14.0% moisture/).tap()
   await getRow(page, /^Bin 1/).tap()
+  await waitForBinSheet(page)
   await expect(page.getByRole('dialog')).toContainText(/1,200\sbuof 12,497\sbu/)
   await getButton(page, 'Close bin').tap()
   await getButton(page, 'Back').tap()

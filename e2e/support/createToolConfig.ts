@@ -10,7 +10,7 @@ export function createToolConfig(name, { use = {}, ...overrides }) {
     testMatch: '*.ts',
     outputDir: `../../test-results/${name}`,
     timeout: 300_000,
-    use: { ...mainConfig.use, ...use },
+    use: { ...mainConfig.use, reducedMotion: 'no-preference', ...use },
     webServer: [mainConfig.webServer ?? []].flat().map((server) => ({ ...server, cwd: '../..' })),
     ...overrides,
   })
