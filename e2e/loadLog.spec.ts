@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test'
 
 import { addBin, createFarm, createFarmWithBin, fetchFirstBin, logLoad } from './support/api'
-import { getButton, getField, getText, openFarm } from './support/app'
+import { getButton, getField, getText, openFarm, waitForLayoutEvents } from './support/app'
 import { getRow } from './support/farmScreens'
 import { dragFinger, getCenter, offsetPoint } from './support/touch'
 
@@ -23,7 +23,10 @@ test(
     await openFarm(page, farm)
     await getButton(page, 'Truckloads').tap()
     await expect(getButton(page, 'Export these loads')).toBeVisible()
-    const rowCenter = await getCenter(getRow(page, /^Wheat out of Bin 1/))
+    const row = getRow(page, /^Wheat out of Bin 1/)
+    await row.waitFor()
+    await waitForLayoutEvents(page)
+    const rowCenter = await getCenter(row)
 
     await dragFinger(page, rowCenter, offsetPoint(rowCenter, -120, 0))
     await getText(page, 'Void').first().tap()

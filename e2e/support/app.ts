@@ -25,6 +25,16 @@ export async function launchApp(page, path = '/') {
   await page.goto(`${path}?apiPort=${API_PORT}`)
 }
 
+/** Waits until the mounted views have received `onLayout`, on which their gestures depend. */
+export async function waitForLayoutEvents(page) {
+  await page.evaluate(async () => {
+    // React Native for Web measures in a ResizeObserver, and calls `onLayout` from a timer.
+    await new Promise((resolve) => new ResizeObserver(resolve).observe(document.body))
+    await new Promise((resolve) => setTimeout(resolve))
+    await new Promise(requestAnimationFrame)
+  })
+}
+
 export async function signInWithCode(page, email) {
   await getField(page, 'Email address').fill(email)
   await getButton(page, 'Email me a code').tap()

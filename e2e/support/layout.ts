@@ -1,12 +1,13 @@
 import { expect } from '@playwright/test'
 
 import { addBin, createFarm, fetchSnapshot } from './api'
-import { getButton, openFarm } from './app'
+import { getButton, openFarm, waitForLayoutEvents } from './app'
 import { dragFinger, getCenter } from './touch'
 
 export async function showLayout(page) {
   await getButton(page, 'Layout').tap()
   await expect(getButton(page, 'Fit to yard')).toBeVisible()
+  await waitForLayoutEvents(page)
 }
 
 export async function openLayout(page, farm, account = farm.owner) {
