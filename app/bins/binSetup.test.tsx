@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { createBin, createYard } from '@/testing/factories'
+import { createYard } from '@/testing/factories'
 import { openBinDetail, openFarmHome } from '@/testing/farmScreens'
 import { fillField, pressButton, pressControl } from '@/testing/renderApp'
 import { getQueuedMutations } from '@/testing/session'
