@@ -31,20 +31,18 @@ export function BinAmountScreen({ route }: ScreenProps<'BinAmount'>): ReactNode 
   const bin = useBin(binId)
   const failedMutation = useFailedMutation(failedMutationId)
   const failedBody = failedMutation?.type === 'createAdjustment' ? failedMutation.body : undefined
-  const [draft] = useState(() => ({
-    ...bin,
-    id: randomUUID(),
-    expectedCurrentBu: bin.currentBu,
-    ...failedBody,
-  }))
+  const [entryId] = useState(() => failedBody?.id ?? randomUUID())
+  const [knownStock] = useState(() =>
+    failedBody?.kind === 'setStock' ? { ...bin, currentBu: failedBody.expectedCurrentBu } : bin,
+  )
 
   function createChanges(stock: Stock): Change[] {
-    return [createAmountChange(draft.id, bin, draft.expectedCurrentBu, stock)]
+    return [createAmountChange(entryId, bin, knownStock, stock)]
   }
 
   const form = useForm({
     resolver: zodResolver(amountSchema),
-    defaultValues: createAmountValues(draft, failedBody !== undefined),
+    defaultValues: createAmountValues({ ...bin, ...failedBody }, failedBody !== undefined),
   })
   const stock = amountSchema.safeParse(useFormValues(form)).data
   const preview = useChangePreview(stock, createChanges)
@@ -59,7 +57,7 @@ export function BinAmountScreen({ route }: ScreenProps<'BinAmount'>): ReactNode 
       saveLabel="Save amount"
       submission={submission}
       rejection={preview.rejection}
-      footerNote={<StockChangeSummary bin={bin} expectedBu={draft.expectedCurrentBu} />}
+      footerNote={<StockChangeSummary bin={bin} expectedBu={knownStock.currentBu} />}
     >
       <BinSummaryCard bin={bin} plannedBin={preview.findBin(binId)} />
       <Card>
@@ -77,7 +75,7 @@ export function BinAmountScreen({ route }: ScreenProps<'BinAmount'>): ReactNode 
           <NumberField control={form.control} name="moisturePct" label="Moisture" unit="%" />
         </Columns>
       </Card>
-      <StockNotices bin={bin} expectedBu={draft.expectedCurrentBu} rejection={preview.rejection} />
+      <StockNotices bin={bin} expectedBu={knownStock.currentBu} rejection={preview.rejection} />
     </FormScreen>
   )
 }

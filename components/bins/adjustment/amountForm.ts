@@ -20,6 +20,11 @@ export const amountSchema = z
     message: 'Choose a grain',
   })
 
+/** The field shows one decimal of the four that are stored. */
+function roundMoisture({ moisturePct = null }: Partial<Stock>): number | null {
+  return moisturePct && roundHalfUp(moisturePct, 1)
+}
+
 /** An empty bin starts with an empty field, unless the user had typed its 0. */
 export function createAmountValues(
   stock: Partial<Stock>,
@@ -28,22 +33,21 @@ export function createAmountValues(
   return {
     currentBu: stock.currentBu || wasTyped ? formatFieldValue(stock.currentBu) : '',
     grainType: stock.grainType ?? '',
-    moisturePct: formatFieldValue(stock.moisturePct && roundHalfUp(stock.moisturePct, 1)),
+    moisturePct: formatFieldValue(roundMoisture(stock)),
   }
 }
 
-/** `expectedBu` is the book amount that the form opened with. */
-export function createAmountChange(id: string, bin: Bin, expectedBu: number, stock: Stock): Change {
-  // The field shows one decimal of the four that are stored.
-  const keepsMoisture =
-    bin.moisturePct !== null && stock.moisturePct === roundHalfUp(bin.moisturePct, 1)
-  if (keepsMoisture)
-    return createSetStockChange(id, bin, { ...stock, moisturePct: bin.moisturePct })
+/** `knownStock` is the book as the user saw it. Other members can have changed `bin` since. */
+export function createAmountChange(id: string, bin: Bin, knownStock: Stock, stock: Stock): Change {
+  const isSameGrain = stock.grainType === bin.grainType
+  const keepsAmount = isSameGrain && stock.currentBu === knownStock.currentBu
+  const keepsMoisture = isSameGrain && stock.moisturePct === roundMoisture(knownStock)
+  const restoresAmount = keepsMoisture && stock.currentBu !== bin.currentBu
+  const moisturePct = keepsMoisture ? bin.moisturePct : stock.moisturePct
 
   // A moisture test alone is not a count of the bin, so earlier loads stay part of its amount.
-  const keepsAmount = stock.currentBu === expectedBu && stock.grainType === bin.grainType
-  if (keepsAmount && stock.moisturePct !== null) {
-    return createSetMoistureChange(id, bin, stock.moisturePct)
+  if (keepsAmount && !restoresAmount && moisturePct !== null) {
+    return createSetMoistureChange(id, bin, moisturePct)
   }
-  return createSetStockChange(id, bin, stock)
+  return createSetStockChange(id, bin, { ...stock, moisturePct })
 }
