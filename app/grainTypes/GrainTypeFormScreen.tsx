@@ -15,6 +15,7 @@ import {
   type GrainTypeFields,
 } from '@/components/grainTypes/grainTypeForm'
 import { Card } from '@/components/ui/Card'
+import { getChangedFields } from '@/domain/changedFields'
 import { findById } from '@/domain/collections'
 import type { Change } from '@/domain/mutations/types'
 import { useFarm } from '@/hooks/useFarm'
@@ -33,8 +34,9 @@ export function GrainTypeFormScreen({ route }: ScreenProps<'GrainTypeForm'>): Re
   const values = useFormValues(form)
 
   function createChange({ name, ...limits }: GrainTypeFields): Change {
-    if (grainType) return { type: 'updateGrainType', grainTypeId: grainType.id, body: limits }
-    return { type: 'createGrainType', body: { id: randomUUID(), name, ...limits } }
+    if (!grainType) return { type: 'createGrainType', body: { id: randomUUID(), name, ...limits } }
+    const body = getChangedFields(grainType, limits)
+    return { type: 'updateGrainType', grainTypeId: grainType.id, body }
   }
 
   const submission = useFormSave(form, (fields) => submitChanges(farm.id, [createChange(fields)]))

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native'
 import { createGrainType } from '@/testing/factories'
 import { openFarmHome } from '@/testing/farmScreens'
 import { fillField, pressButton, pressControl } from '@/testing/renderApp'
+import { getQueuedMutations } from '@/testing/session'
 
 async function openGrainTypes(bins = [{}]) {
   const grainTypes = [createGrainType(), createGrainType({ name: 'rye', isBuiltIn: false })]
@@ -48,6 +49,16 @@ test("a built-in grain's test weight can be changed", async () => {
   await pressButton('Save grain')
 
   expect(screen.getByRole('button', { name: /^Wheat/ })).toHaveTextContent(/62 lb\/bu/)
+})
+
+test('a dry limit is sent without the test weight', async () => {
+  await openGrainTypes()
+
+  await pressButton(/^Wheat/)
+  await fillField('Dry limit', '14')
+  await pressButton('Save grain')
+
+  expect(getQueuedMutations()[0].body).toEqual({ dryLimitPct: 14 })
 })
 
 test('an unused custom grain can be deleted', async () => {

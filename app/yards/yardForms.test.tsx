@@ -28,6 +28,15 @@ describe('the yard form', () => {
     expect(getQueuedMutations()).toMatchObject([{ body: { name: 'East yard', canvasWidth: 25 } }])
   })
 
+  test('sends a new name without the size', async () => {
+    await openYardSettings()
+
+    await fillField('Yard name', 'East yard')
+    await pressButton('Save yard')
+
+    expect(getQueuedMutations()[0].body).toEqual({ name: 'East yard' })
+  })
+
   test('refuses a size that would leave an element outside', async () => {
     await openYardSettings()
 

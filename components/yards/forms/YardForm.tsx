@@ -8,6 +8,7 @@ import { FormScreen } from '@/components/form/FormScreen'
 import { TextField } from '@/components/form/TextField'
 import { Card } from '@/components/ui/Card'
 import { Columns } from '@/components/ui/Columns'
+import { getChangedFields } from '@/domain/changedFields'
 import type { Yard } from '@/domain/types'
 import { useFarm } from '@/hooks/useFarm'
 import { useFarmNavigation } from '@/hooks/useFarmNavigation'
@@ -28,6 +29,7 @@ export function YardForm({ yard }: { yard: Yard | undefined }): ReactNode {
   const { openFarmHome } = useFarmNavigation()
   const { farm, yards } = useFarm()
   const [yardId] = useState(() => yard?.id ?? randomUUID())
+  const [initialYard] = useState(yard)
   const elements = useYardElements(yardId)
   const form = useForm({
     resolver: zodResolver(createYardSchema(elements)),
@@ -48,8 +50,8 @@ export function YardForm({ yard }: { yard: Yard | undefined }): ReactNode {
     form,
     (body) =>
       submitChanges(farm.id, [
-        yard
-          ? { type: 'updateYard', yardId, body }
+        initialYard
+          ? { type: 'updateYard', yardId, body: getChangedFields(initialYard, body) }
           : { type: 'createYard', body: { ...body, id: yardId } },
       ]),
     { onSaved: yard ? undefined : openNewYard },
