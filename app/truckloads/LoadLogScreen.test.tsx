@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { createLoad } from '@/testing/factories'
+import { createLoad, createYard } from '@/testing/factories'
 import { openLoadLog } from '@/testing/farmScreens'
 import { createErrorReply, createReply, mockApi } from '@/testing/mockApi'
 import { fillField, pressButton } from '@/testing/renderApp'
@@ -38,6 +38,15 @@ test('a load that is both cached and paged is listed once', async () => {
   await openLoadLog([{}], { recentEntries: [load] })
 
   expect(screen.getAllByRole('button', { name: /^Wheat into/ })).toHaveLength(1)
+})
+
+test('the bin filter names the yards of bins with one name', async () => {
+  const yards = [createYard(), createYard({ id: 'yard-2', name: 'East yard' })]
+  await openLoadLog([{}, { name: 'Bin 1', yardId: 'yard-2' }], { yards })
+
+  await pressButton('Bin: All bins')
+
+  expect(screen.getByRole('button', { name: /East yard/ })).toHaveTextContent(/^Bin 1/)
 })
 
 test('the direction filter hides the other direction', async () => {

@@ -4,10 +4,12 @@ import type { ReactNode } from 'react'
 import { Chip } from '@/components/ui/Chip'
 import { showMenu } from '@/store/useDialogStore'
 
+type Option<Value> = { value: Value; label: string; description?: string }
+
 type Props<Value> = {
   title: string
   allLabel: string
-  options: readonly { value: Value; label: string }[]
+  options: readonly Option<Value>[]
   value: Value | undefined
   onChange: (value: Value | undefined) => void
 }
@@ -22,10 +24,12 @@ export function FilterChip<Value>({
   const label = options.find((option) => option.value === value)?.label ?? allLabel
 
   function openMenu(): void {
+    const allOption: Option<undefined> = { value: undefined, label: allLabel }
     showMenu({
       title,
-      options: [{ value: undefined, label: allLabel }, ...options].map((option) => ({
+      options: [allOption, ...options].map((option) => ({
         label: option.label,
+        description: option.description,
         isSelected: option.value === value,
         onSelect: () => onChange(option.value),
       })),

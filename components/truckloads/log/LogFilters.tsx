@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 
 import { ChipRow } from '@/components/ui/ChipRow'
-import { sortByName } from '@/domain/collections'
+import { findById, sortByName } from '@/domain/collections'
 import type { LoadFilter } from '@/domain/loadLog'
 import { useFarm } from '@/hooks/useFarm'
 
@@ -16,7 +16,12 @@ const DIRECTION_OPTIONS = [
 type Props = { filter: LoadFilter; onChange: (filter: LoadFilter) => void }
 
 export function LogFilters({ filter, onChange }: Props): ReactNode {
-  const { bins } = useFarm()
+  const { bins, yards } = useFarm()
+  const binOptions = sortByName(bins).map((bin) => ({
+    value: bin.id,
+    label: bin.name,
+    description: yards.length > 1 ? findById(yards, bin.yardId)?.name : undefined,
+  }))
 
   return (
     <ChipRow>
@@ -27,7 +32,7 @@ export function LogFilters({ filter, onChange }: Props): ReactNode {
       <FilterChip
         title="Bin"
         allLabel="All bins"
-        options={sortByName(bins).map((bin) => ({ value: bin.id, label: bin.name }))}
+        options={binOptions}
         value={filter.binId}
         onChange={(binId) => onChange({ ...filter, binId })}
       />
