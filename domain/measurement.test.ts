@@ -17,3 +17,11 @@ test.each([
 
   expect(bushels).toBe(expectedBushels)
 })
+
+test('a level-full bin measures its capacity, not 3,067.4 bu', () => {
+  const bin = { ...FLAT_BIN, diameter: 18, eaveHeight: 15 }
+
+  const bushels = calculateMeasuredBushels(bin, { headspace: 0, surface: 'level' })
+
+  expect(bushels).toBe(3067)
+})

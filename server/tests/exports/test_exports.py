@@ -37,6 +37,30 @@ def test_time_is_local_to_the_requested_zone(farm, bin_id):
     assert row["Date and time (America/Regina)"] == "2020-09-01 19:00"
 
 
+def test_time_follows_the_locked_time_zone_rules(farm, bin_id):
+    farm.create_load(bin_id, occurredAt="2026-12-01T19:00:00Z")
+
+    [row] = read_rows(farm, timeZone="America/Vancouver")
+
+    # System files from before 2026 give 11:00.
+    assert row["Date and time (America/Vancouver)"] == "2026-12-01 12:00"
+
+
+def test_load_names_its_yard(farm, bin_id):
+    farm.create_load(bin_id)
+
+    assert read_rows(farm)[0]["Yard"] == "Home yard"
+
+
+@pytest.mark.parametrize(
+    ("amount", "expected"), [({"bushels": 900}, ""), ({"bushels": None, "netLb": 54_000}, "60")]
+)
+def test_only_a_weighed_load_has_a_test_weight(farm, bin_id, amount, expected):
+    farm.create_load(bin_id, testWeightLbPerBu=60, **amount)
+
+    assert read_rows(farm)[0]["Test weight (lb/bu)"] == expected
+
+
 @pytest.mark.parametrize("text", ["=1+1", "+1+1", "-1+1", "@SUM(A1)", "\t=1+1"])
 def test_formula_stays_text(farm, text):
     farm.create_load(farm.create_bin(name=text), note=text, ticketNo=text, counterparty=text)
