@@ -8,15 +8,18 @@ import {
 import { describeFailure, describeMutation } from './describeMutation'
 
 test.each([
-  ['1,000 bu wheat into Bin 1', createLoadChange()],
-  ['1,000 bu wheat out of a bin', createLoadChange({ direction: 'out', binId: 'deleted-bin' })],
+  ['1,000\u00a0bu wheat into Bin 1', createLoadChange()],
   [
-    '900 bu wheat into Bin 1',
+    '1,000\u00a0bu wheat out of a bin',
+    createLoadChange({ direction: 'out', binId: 'deleted-bin' }),
+  ],
+  [
+    '900\u00a0bu wheat into Bin 1',
     createLoadChange({ bushels: null, netLb: 54_000, testWeightLbPerBu: 60 }),
   ],
-  ['Move 400 bu from Bin 1 to Bin 2', createTransferChange()],
-  ['Void 1,200 bu at Bin 1', createVoidChange(createLoad())],
-  ['Set Bin 1 to 0 bu', createAdjustmentChange({ currentBu: 0 })],
+  ['Move 400\u00a0bu from Bin 1 to Bin 2', createTransferChange()],
+  ['Void 1,200\u00a0bu at Bin 1', createVoidChange(createLoad())],
+  ['Set Bin 1 to 0\u00a0bu', createAdjustmentChange({ currentBu: 0 })],
   ['Set Bin 1 to 13.0%', createAdjustmentChange({ kind: 'setMoisture', moisturePct: 13 })],
 ])('a mutation is summarized as %j', (expected, change) => {
   expect(describeMutation(change, createBins({}, {}))).toBe(expected)

@@ -8,7 +8,7 @@ const MAX_DAYS_WITHOUT_YEAR = 300
 type Time = Date | string
 
 export function formatTime(time: Time): string {
-  return format(time, USES_24_HOUR_CLOCK ? 'HH:mm' : 'h:mm a')
+  return format(time, USES_24_HOUR_CLOCK ? 'HH:mm' : 'h:mm\u00a0a')
 }
 
 export function formatDate(time: Time): string {

@@ -52,9 +52,9 @@ describe.each([
 })
 
 test.each([
-  ['1,200 bu', formatBushels, 1200],
-  ['667.1 bu', formatBushels, 667.05],
-  ['1,000 bu', formatBushels, 999.95],
+  ['1,200\u00a0bu', formatBushels, 1200],
+  ['667.1\u00a0bu', formatBushels, 667.05],
+  ['1,000\u00a0bu', formatBushels, 999.95],
   ['14.0%', formatMoisture, 14],
   ['14.4%', formatMoisture, 14.35],
   ['58.25 lb/bu', formatTestWeight, 58.25],

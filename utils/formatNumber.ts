@@ -25,8 +25,9 @@ export function formatFieldValue(value: number | null | undefined): string {
   return formatNumber(value, 4).replaceAll(DEVICE_SEPARATORS.group, '')
 }
 
+/** The no-break space keeps the unit on the figure's line. */
 export function formatBushels(bushels: number): string {
-  return `${formatNumber(bushels)} bu`
+  return `${formatNumber(bushels)}\u00a0bu`
 }
 
 export function formatMoisture(moisturePct: number): string {

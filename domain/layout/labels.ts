@@ -2,6 +2,8 @@ import type { Dimensions, Shape } from './geometry'
 
 /** Below this, every "Bin N" shows only N, so "Bin 9" and "Bin 10" look alike. */
 const MIN_PREFIXED_NAME_LENGTH = 9
+/** Capitals are wider than the average character that `maxLength` counts. */
+const MAX_INITIAL_COUNT = 3
 
 /** "Bin 12" gives "12", "North hopper 3" gives "NH3", and "Quonset" gives "Quo". */
 export function abbreviateName(name: string, maxLength: number): string {
@@ -10,7 +12,7 @@ export function abbreviateName(name: string, maxLength: number): string {
   if (number && /^bin$/i.test(prefix) && maxLength < MIN_PREFIXED_NAME_LENGTH) return number
   if (name.length <= maxLength) return name
 
-  const words = prefix.split(/\s+/)
+  const words = prefix.split(/\s+/, MAX_INITIAL_COUNT)
   const letters =
     number || words.length > 1 ? words.map(([initial]) => initial?.toUpperCase()) : [...name]
   return letters.slice(0, Math.max(0, maxLength - number.length)).join('') + number
