@@ -152,3 +152,16 @@ test("a viewer's drag pans the map instead of moving a bin", async ({ page }) =>
 
   await expectCenterNear(otherBin, offsetPoint(otherCenter, 0, -100), PAN_TOLERANCE)
 })
+
+test('a mouse drag from the palette adds one element', async ({ page }) => {
+  const farm = await createFarm()
+  await openLayout(page, farm)
+
+  await getButton(page, 'Add round bin').hover()
+  await page.mouse.down()
+  await page.mouse.move(110, 240, { steps: 10 })
+  await page.mouse.up()
+  await getButton(page, 'Add shed').click()
+
+  await expectSavedElements(farm, [{ kind: 'roundBin' }, { kind: 'shed' }])
+})

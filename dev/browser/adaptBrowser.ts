@@ -1,5 +1,6 @@
 // A phone draws no focus ring inside a field, and selects no text during a drag.
 const PREVIEW_STYLE = 'input, textarea { outline: none } body { user-select: none }'
+const MAX_CLICK_DISTANCE_PX = 20
 
 /** A browser follows a tap with mouse events, which would land on the screen that the tap opened. */
 function suppressDelayedMouseEvents(): void {
@@ -17,6 +18,19 @@ function suppressDelayedMouseEvents(): void {
   addEventListener('click', suppressIfRetargeted, true)
 }
 
+/** A mouse drag ends in a click, which would also press the dragged control. */
+function suppressClickAfterDrag(): void {
+  let start = { x: 0, y: 0 }
+
+  function suppressIfDragged(event: MouseEvent): void {
+    const distance = Math.hypot(event.x - start.x, event.y - start.y)
+    if (event.detail > 0 && distance > MAX_CLICK_DISTANCE_PX) event.stopPropagation()
+  }
+
+  addEventListener('pointerdown', (event) => (start = event), true)
+  addEventListener('click', suppressIfDragged, true)
+}
+
 /** Makes the browser preview behave as a phone does. */
 export function adaptBrowser(): void {
   document.head.insertAdjacentHTML('beforeend', `<style>${PREVIEW_STYLE}</style>`)
@@ -25,4 +39,5 @@ export function adaptBrowser(): void {
     setSelection: HTMLInputElement.prototype.setSelectionRange,
   })
   suppressDelayedMouseEvents()
+  suppressClickAfterDrag()
 }
