@@ -14,14 +14,16 @@ import {
 import type { Rejection, RejectionReason } from './rejection'
 
 const FINAL_REASONS: RejectionReason[] = ['duplicateId', 'duplicateName', 'loadVoided']
+// These need the user's answer: the same body would get the same rejection.
+const QUESTION_REASONS: RejectionReason[] = ['predatesAdjustment', 'stockChanged']
 
 /** The farm already has, or has overtaken, what the mutation would save. */
 export function isFinalFailure({ rejection }: FailedItem): boolean {
   return FINAL_REASONS.includes(rejection.reason)
 }
 
-export function canRetry(item: FailedItem): boolean {
-  return !isFinalFailure(item) && item.rejection.reason !== 'predatesAdjustment'
+export function canRetry({ rejection }: FailedItem): boolean {
+  return ![...FINAL_REASONS, ...QUESTION_REASONS].includes(rejection.reason)
 }
 
 function marksEmptyBinEmpty(mutation: Mutation, { reason, currentBu }: Rejection): boolean {

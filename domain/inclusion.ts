@@ -1,24 +1,32 @@
+import { findById } from './collections'
+import type { Change, ChangeOf } from './mutations/types'
 import { throwRejection } from './rejection'
-import type { Bin, Schemas } from './types'
+import type { Bin } from './types'
 
 // A load dated before its bin's latest `setStock` may already be part of that amount.
 
-type InclusionAnswer = Pick<
-  Schemas['TruckloadCreate'],
-  'isIncludedInAdjustment' | 'answeredSetStockTimes'
->
+type LoadChange = ChangeOf<'createLoad' | 'createTransfer' | 'correctLoad'>
 
-/** Names the set amounts that the user knew of, so the server asks again about a later one. */
-export function createInclusionAnswer(
+export function isLoadChange(change: Change): change is LoadChange {
+  return ['createLoad', 'createTransfer', 'correctLoad'].includes(change.type)
+}
+
+function getBinIds(change: LoadChange): string[] {
+  if (change.type === 'createTransfer') return [change.binId, change.body.destinationBinId]
+  return [change.type === 'createLoad' ? change.binId : change.load.binId]
+}
+
+/** A "No" names the set amounts that the user knew of, so the server asks about a later one. */
+export function addInclusionAnswer<Load extends LoadChange>(
+  change: Load,
   isIncludedInAdjustment: boolean | null,
   bins: Bin[],
-  binIds: (string | null)[],
-): InclusionAnswer {
-  if (isIncludedInAdjustment !== false) return { isIncludedInAdjustment }
-  const answeredSetStockTimes = bins
-    .filter((bin) => binIds.includes(bin.id))
-    .flatMap((bin) => bin.lastSetStockClientTime ?? [])
-  return { isIncludedInAdjustment, answeredSetStockTimes }
+): Load {
+  const knownTimes = getBinIds(change).flatMap(
+    (binId) => findById(bins, binId)?.lastSetStockClientTime ?? [],
+  )
+  const answeredSetStockTimes = isIncludedInAdjustment === false ? knownTimes : undefined
+  return { ...change, body: { ...change.body, isIncludedInAdjustment, answeredSetStockTimes } }
 }
 
 function precedesTime(occurredAt: string, time: string | null): boolean {
@@ -28,7 +36,7 @@ function precedesTime(occurredAt: string, time: string | null): boolean {
 export function resolveAffectsStock(
   bin: Bin,
   occurredAt: string,
-  { isIncludedInAdjustment = null }: InclusionAnswer,
+  { isIncludedInAdjustment = null }: LoadChange['body'],
 ): boolean {
   if (isIncludedInAdjustment) return !precedesTime(occurredAt, bin.lastSetStockClientTime)
   if (isIncludedInAdjustment === null && precedesTime(occurredAt, bin.lastSetStockAt)) {

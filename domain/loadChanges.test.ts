@@ -35,3 +35,15 @@ test("a weighed load into an empty bin uses the grain's test weight", () => {
 
   expect(change.body.testWeightLbPerBu).toBe(56)
 })
+
+test.each([
+  ['wheat', 64],
+  ['corn', 56],
+])('wheat at 64 lb/bu that is logged again as %s is divided by %i', (grainType, expected) => {
+  const original = { binId: 'bin-2', grainType: 'wheat', testWeightLbPerBu: 64 }
+  const draft = { ...SPLIT_DRAFT, binId: 'bin-2', grainType, amount: { netLb: 64_640 } }
+
+  const [change] = createLoadChanges(STATE, IDS, draft, original)
+
+  expect(change.body.testWeightLbPerBu).toBe(expected)
+})

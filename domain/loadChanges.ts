@@ -1,7 +1,7 @@
 import { getAvailableBu, getTestWeight } from './bins'
 import { requireById } from './collections'
 import { subtractDecimals } from './decimal'
-import { createInclusionAnswer } from './inclusion'
+import { addInclusionAnswer } from './inclusion'
 import { MAX_NOTE_LENGTH } from './limits'
 import { calculateBushels, getScaleTicket, type LoadAmount } from './loadAmount'
 import type { ChangeOf } from './mutations/types'
@@ -19,6 +19,8 @@ export type LoadDraft = Pick<
 }
 
 export type LoadIds = { loadId: string; overflowLoadId: string }
+
+type LoadPart = LoadAmount & { id: string; note?: string }
 
 /** The load that a draft corrects, edits or logs again. */
 type OriginalLoad = Pick<Truckload, 'binId' | 'grainType'> & Pick<LoadAmount, 'testWeightLbPerBu'>
@@ -53,26 +55,27 @@ export function createLoadChanges(
   original?: OriginalLoad,
 ): ChangeOf<'createLoad'>[] {
   const { binId, overflowBinId, amount: _amount, ...fields } = draft
-  const body = {
-    ...fields,
-    ...createInclusionAnswer(draft.isIncludedInAdjustment, state.bins, [binId, overflowBinId]),
-    occurredAt: draft.occurredAt ?? new Date().toISOString(),
+  const occurredAt = draft.occurredAt ?? new Date().toISOString()
+
+  function createChange(targetBinId: string, part: LoadPart): ChangeOf<'createLoad'> {
+    return addInclusionAnswer(
+      { type: 'createLoad', binId: targetBinId, body: { ...fields, occurredAt, ...part } },
+      draft.isIncludedInAdjustment,
+      state.bins,
+    )
   }
+
   const amount = addTestWeight(state, draft, original)
   const availableBu = getAvailableBu(requireById(state.bins, binId))
   const overflowBu = subtractDecimals(calculateBushels(amount), availableBu)
   if (overflowBinId === null || overflowBu <= 0 || availableBu === 0) {
-    return [{ type: 'createLoad', binId, body: { ...body, ...amount, id: ids.loadId } }]
+    return [createChange(binId, { ...amount, id: ids.loadId })]
   }
 
-  const partBody = { ...body, note: addSplitNote(draft.note, amount) }
+  const note = addSplitNote(draft.note, amount)
   return [
-    { type: 'createLoad', binId, body: { ...partBody, id: ids.loadId, bushels: availableBu } },
-    {
-      type: 'createLoad',
-      binId: overflowBinId,
-      body: { ...partBody, id: ids.overflowLoadId, bushels: overflowBu },
-    },
+    createChange(binId, { id: ids.loadId, bushels: availableBu, note }),
+    createChange(overflowBinId, { id: ids.overflowLoadId, bushels: overflowBu, note }),
   ]
 }
 
@@ -86,10 +89,9 @@ export function createCorrectionChange(
   const amount = addTestWeight(state, draft, load)
   const occurredAt = draft.occurredAt ?? load.occurredAt
   const details = { moisturePct, ticketNo, counterparty, note, occurredAt }
-  const answer = createInclusionAnswer(draft.isIncludedInAdjustment, state.bins, [load.binId])
-  return {
-    type: 'correctLoad',
-    load,
-    body: { id: replacementId, ...amount, ...details, ...answer },
-  }
+  return addInclusionAnswer(
+    { type: 'correctLoad', load, body: { id: replacementId, ...amount, ...details } },
+    draft.isIncludedInAdjustment,
+    state.bins,
+  )
 }

@@ -67,9 +67,14 @@ export async function submitChanges(
   void syncChanges()
 }
 
-/** Keeps the idempotency key, in case the server saved the mutation before it reported an error. */
-export async function retryFailedMutation(mutation: Mutation): Promise<void> {
-  await updateQueue((items) => requeueFailedItem(items, mutation.id, [mutation]))
+/** Keeps each idempotency key, in case the server saved the mutation before it reported an error. */
+export async function retryFailedMutations(mutations: Mutation[]): Promise<void> {
+  await updateQueue((items) =>
+    mutations.reduce(
+      (result, mutation) => requeueFailedItem(result, mutation.id, [mutation]),
+      items,
+    ),
+  )
   void syncChanges()
 }
 

@@ -20,7 +20,7 @@ import {
   submitAndFlush,
 } from '@/testing/sync'
 
-import { discardFailedMutation, retryFailedMutation } from './changes'
+import { discardFailedMutation, retryFailedMutations } from './changes'
 import { syncChanges } from './sync/runner'
 
 registerSyncHooks()
@@ -68,7 +68,7 @@ describe('a failed load', () => {
     const { mutation } = await overflowQueuedLoad()
     server.addLoad({ direction: 'out', bushels: 1000 })
 
-    await retryFailedMutation(mutation)
+    await retryFailedMutations([mutation])
     await flushSync()
 
     expect(getSavedAmounts()).toEqual([9500, 1000, 800])
@@ -79,7 +79,7 @@ describe('a failed load', () => {
     const { mutation } = await overflowQueuedLoad()
     server.interceptor = dropRequest
 
-    await Promise.all([retryFailedMutation(mutation), retryFailedMutation(mutation)])
+    await Promise.all([retryFailedMutations([mutation]), retryFailedMutations([mutation])])
 
     expect(getQueueStatuses()).toEqual(['pending'])
   })
@@ -118,7 +118,7 @@ describe('a load that failed on server errors although it was saved', () => {
   test('is not counted twice while its retry waits', async () => {
     const { mutation } = await failSavedLoad()
 
-    await retryFailedMutation(mutation)
+    await retryFailedMutations([mutation])
 
     expect(getDisplayedBu()).toBe(800)
   })
@@ -133,7 +133,7 @@ describe('a load that failed on server errors although it was saved', () => {
 
   test('is counted once after its retry is answered', async () => {
     const { mutation } = await failSavedLoad()
-    await retryFailedMutation(mutation)
+    await retryFailedMutations([mutation])
 
     await restoreConnection()
 

@@ -1,5 +1,5 @@
-import type { ScaleTicket } from '@/domain/loadAmount'
-import type { LedgerEntry, Truckload } from '@/domain/types'
+import { getScaleTicket, type ScaleTicket } from '@/domain/loadAmount'
+import type { LedgerEntry, Schemas, Truckload } from '@/domain/types'
 
 import { formatBushels, formatMoisture, formatNumber, formatTenths } from './formatNumber'
 import { capitalizeFirst, formatAuthor, joinDetails } from './formatText'
@@ -43,4 +43,17 @@ export function summarizeLoads(loads: Truckload[]): string {
   return loads
     .map((load) => joinDetails([describeLoad(load), formatBushels(load.bushels)]))
     .join('\n')
+}
+
+/** "60,600 lb net · 14.2% · Ticket 20417", for a load that has no screen of its own. */
+export function describeTicket(load: Schemas['TruckloadCreate']): string {
+  const { direction, moisturePct = null, ticketNo, counterparty, note } = load
+  const ticket = getScaleTicket(load)
+  return joinDetails([
+    ticket && `${formatWeight(ticket.net, ticket)} net`,
+    moisturePct !== null && formatMoisture(moisturePct),
+    ticketNo && `Ticket ${ticketNo}`,
+    counterparty && `${direction === 'in' ? 'From' : 'To'} ${counterparty}`,
+    note,
+  ])
 }

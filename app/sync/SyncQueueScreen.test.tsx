@@ -7,6 +7,7 @@ import { createReply, mockApi } from '@/testing/mockApi'
 import { createFailedQueue } from '@/testing/queues'
 import { fillField, pressButton, renderApp } from '@/testing/renderApp'
 import { getQueuedMutations } from '@/testing/session'
+import { getQueueStatuses } from '@/testing/sync'
 
 async function openFailedList(change, reason, { snapshots = [createSnapshot()], ...details } = {}) {
   await renderApp({ snapshots, queue: createFailedQueue(change, reason, details) })
@@ -17,6 +18,26 @@ test('a failed load is listed after the user has left its farm', async () => {
   await openFailedList(createLoadChange(), 'notFound', { snapshots: [] })
 
   expect(screen.getByText('1,000 bu wheat into a bin')).toBeOnTheScreen()
+})
+
+test('a failed load shows its ticket', async () => {
+  const change = createLoadChange({ ticketNo: '20417', counterparty: 'Creek field' })
+
+  await openFailedList(change, 'notFound', { snapshots: [] })
+
+  expect(screen.getByText(/14.0% · Ticket 20417 · From Creek field$/)).toBeOnTheScreen()
+})
+
+test('Retry all resends every load that needs no answer', async () => {
+  const reasons = ['subscriptionRequired', 'predatesAdjustment', 'subscriptionRequired']
+  await renderApp({
+    queue: reasons.flatMap((reason) => createFailedQueue(createLoadChange(), reason)),
+  })
+  await pressButton(/saved/)
+
+  await pressButton('Retry all')
+
+  expect(getQueueStatuses()).toEqual(['failed', 'pending', 'pending'])
 })
 
 test('a retried load waits to sync', async () => {
@@ -76,4 +97,12 @@ test('a void that a later load blocked names that load', async () => {
   })
 
   expect(screen.getByText(/^That load: Wheat out of Bin 1 · 600 bu/)).toBeOnTheScreen()
+})
+
+test('a void of a load that was corrected does not read as done', async () => {
+  await openFailedList(createVoidChange(createLoad()), 'loadVoided', {
+    conflictingLoadId: 'load-2',
+  })
+
+  expect(screen.getByText('Someone corrected this load first')).toBeOnTheScreen()
 })

@@ -2,7 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import type { ReactNode } from 'react'
 
 import { BinGroupDrawing } from '@/components/drawings/BinGroupDrawing'
-import { FailedItemCard } from '@/components/sync/FailedItemCard'
+import { FailedSection } from '@/components/sync/FailedSection'
 import { PendingSection } from '@/components/sync/PendingSection'
 import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
@@ -10,7 +10,6 @@ import { Screen } from '@/components/ui/Screen'
 import { ScreenContent } from '@/components/ui/ScreenContent'
 import { ScreenFooter } from '@/components/ui/ScreenFooter'
 import { ScreenHeader } from '@/components/ui/ScreenHeader'
-import { SectionHeader } from '@/components/ui/SectionHeader'
 import { useAction } from '@/hooks/useAction'
 import { useSyncStatus } from '@/hooks/useSyncStatus'
 import { syncAccount } from '@/store/sync/runner'
@@ -30,10 +29,7 @@ export function SyncQueueScreen(): ReactNode {
         }
       />
       <ScreenContent onRefresh={syncAccount}>
-        {failedItems.length > 0 && <SectionHeader title="Failed" />}
-        {failedItems.map((item) => (
-          <FailedItemCard key={item.mutation.id} item={item} />
-        ))}
+        {failedItems.length > 0 && <FailedSection items={failedItems} />}
         {pendingItems.length > 0 && <PendingSection items={pendingItems} />}
         {failedItems.length + pendingItems.length === 0 && (
           <EmptyState

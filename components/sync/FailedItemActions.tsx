@@ -4,24 +4,15 @@ import { StyleSheet, View } from 'react-native'
 import { InclusionAnswers } from '@/components/truckloads/blocks/InclusionAnswers'
 import { Button } from '@/components/ui/Button'
 import { Spacing } from '@/constants/layout'
-import type { ChangeOf } from '@/domain/mutations/types'
+import { canRetry, isFinalFailure } from '@/domain/failedMutations'
+import { addInclusionAnswer, isLoadChange } from '@/domain/inclusion'
 import type { FailedItem } from '@/domain/queue'
-import type { RejectionReason } from '@/domain/rejection'
 import { useAction } from '@/hooks/useAction'
+import { useCachedFarm } from '@/hooks/useCachedFarms'
 import { useFailedMutationEditor } from '@/hooks/useFailedMutationEditor'
-import { discardFailedMutation, retryFailedMutation, submitChanges } from '@/store/changes'
+import { discardFailedMutation, retryFailedMutations, submitChanges } from '@/store/changes'
 import { confirmAction } from '@/store/useDialogStore'
 import { showErrorToast } from '@/utils/toast'
-
-/** The farm already has, or has overtaken, what these mutations would save. */
-const FINAL_REASONS: RejectionReason[] = ['duplicateId', 'duplicateName', 'loadVoided']
-
-function addInclusionAnswer<Load extends ChangeOf<'createLoad' | 'createTransfer'>>(
-  change: Load,
-  isIncludedInAdjustment: boolean,
-): Load {
-  return { ...change, body: { ...change.body, isIncludedInAdjustment } }
-}
 
 export function FailedItemActions({
   item,
@@ -31,15 +22,14 @@ export function FailedItemActions({
   summary: string
 }): ReactNode {
   const { mutation, rejection, dependents } = item
+  const bins = useCachedFarm(mutation.farmId)?.bins ?? []
   const editMutation = useFailedMutationEditor(item)
   // One at a time, so a double tap on an answer queues the load once.
   const action = useAction((operation: () => Promise<void>) => operation(), {
     onError: showErrorToast,
   })
-  const isFinal = FINAL_REASONS.includes(rejection.reason)
+  const isFinal = isFinalFailure(item)
   const needsAnswer = rejection.reason === 'predatesAdjustment'
-  // A retry sends the same body, which gets the same rejection in both cases.
-  const canRetry = !needsAnswer && rejection.reason !== 'stockChanged'
 
   async function discardMutation(): Promise<void> {
     const heldNote = 'The changes held with it go too, but its loads stay here for you to edit.'
@@ -55,8 +45,9 @@ export function FailedItemActions({
   }
 
   async function answerIncluded(isIncluded: boolean): Promise<void> {
-    if (mutation.type !== 'createLoad' && mutation.type !== 'createTransfer') return
-    await submitChanges(mutation.farmId, [addInclusionAnswer(mutation, isIncluded)], mutation.id)
+    if (!isLoadChange(mutation)) return
+    const change = addInclusionAnswer(mutation, isIncluded, bins)
+    await submitChanges(mutation.farmId, [change], mutation.id)
   }
 
   if (isFinal) {
@@ -86,12 +77,12 @@ export function FailedItemActions({
             onPress={editMutation}
           />
         )}
-        {canRetry && (
+        {canRetry(item) && (
           <Button
             {...buttonProps}
             label="Retry"
             variant="secondary"
-            onPress={() => action.run(() => retryFailedMutation(mutation))}
+            onPress={() => action.run(() => retryFailedMutations([mutation]))}
           />
         )}
         <Button

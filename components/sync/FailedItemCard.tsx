@@ -11,6 +11,7 @@ import type { FailedItem } from '@/domain/queue'
 import { useCachedFarm } from '@/hooks/useCachedFarms'
 import { useNow } from '@/hooks/useNow'
 import { describeRejection } from '@/utils/describeError'
+import { describeTicket } from '@/utils/describeLoad'
 import { describeFailure, describeMutation } from '@/utils/describeMutation'
 import { formatDayAndTime } from '@/utils/formatDate'
 import { formatCount, joinDetails } from '@/utils/formatText'
@@ -23,6 +24,8 @@ export function FailedItemCard({ item }: { item: FailedItem }): ReactNode {
   const state = useCachedFarm(mutation.farmId)
   const now = useNow()
   const summary = describeMutation(mutation, state?.bins ?? [])
+  const load = mutation.type === 'createLoad' ? mutation.body : undefined
+  const time = formatDayAndTime(load?.occurredAt ?? mutation.createdAt, now)
   const cause = describeRejection(rejection)
   const isCauseInTitle = rejection.reason === 'stockChanged'
 
@@ -35,7 +38,7 @@ export function FailedItemCard({ item }: { item: FailedItem }): ReactNode {
       <View style={styles.summary}>
         <ListRow
           title={summary}
-          subtitle={joinDetails([state?.farm.name, formatDayAndTime(mutation.createdAt, now)])}
+          subtitle={joinDetails([state?.farm.name, time, load && describeTicket(load)])}
         />
       </View>
       <View style={styles.cause}>
