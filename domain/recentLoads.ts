@@ -11,8 +11,20 @@ function getHauledLoads({ recentEntries }: FarmState): Truckload[] {
     .filter((load) => load.status === 'active' && load.transferId === null)
 }
 
-/** The latest load that the user hauled in the last 12 hours, at a bin that still exists. */
-export function findLastLoad(state: FarmState, userId: string, now: Date): Truckload | undefined {
+/**
+ * The latest load that the user hauled in the last 12 hours, at a bin that still exists.
+ * `savedLoadId` counts from when it was logged, so a pile of yesterday's tickets carries over too.
+ */
+export function findLastLoad(
+  state: FarmState,
+  userId: string,
+  now: Date,
+  savedLoadId?: string,
+): Truckload | undefined {
+  function getTime(load: Truckload): number {
+    return Date.parse(load.id === savedLoadId ? load.createdAt : load.occurredAt)
+  }
+
   // A correction is logged by whoever made it, but it is still the other member's load.
   const foreignLoadIds = state.recentEntries
     .filter(isTruckload)
@@ -20,8 +32,8 @@ export function findLastLoad(state: FarmState, userId: string, now: Date): Truck
     .flatMap((load) => [load.id, load.replacedById])
   return getHauledLoads(state)
     .filter((load) => !foreignLoadIds.includes(load.id))
-    .filter((load) => now.getTime() - Date.parse(load.occurredAt) < LAST_LOAD_LIFETIME_MS)
-    .sort((first, second) => Date.parse(second.occurredAt) - Date.parse(first.occurredAt))
+    .filter((load) => now.getTime() - getTime(load) < LAST_LOAD_LIFETIME_MS)
+    .sort((first, second) => getTime(second) - getTime(first))
     .find((load) => findById(state.bins, load.binId))
 }
 

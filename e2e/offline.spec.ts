@@ -7,6 +7,7 @@ import {
   createFarmWithBin,
   fetchSnapshot,
   logLoad,
+  setStock,
 } from './support/api'
 import { blockApi, getButton, getField, getText, openFarm } from './support/app'
 import { getRow, openFirstBin, saveNewLoad } from './support/farmScreens'
@@ -65,6 +66,29 @@ test('a queued load that overflows on sync is edited and saved', async ({ page, 
 
   await expect(getText(page, 'Nothing left to send')).toBeVisible()
   expect(await fetchAmounts(farm)).toEqual({ 'Bin 1': 10_000 })
+})
+
+test('a load with a fixed amount is not added to a later measurement', async ({
+  page,
+  context,
+}) => {
+  const farm = await createFarm()
+  const bin = await addBin(farm, { currentBu: 9500 })
+  await openFarm(page, farm)
+  await context.setOffline(true)
+  await getButton(page, 'New load').tap()
+  await getField(page, 'Bushels').fill('800')
+  await getButton(page, 'Fix bin amount').tap()
+  await getField(page, 'Amount without this load').fill('8000')
+  await getButton(page, 'Save amount').tap()
+  await getButton(page, 'Save load').tap()
+  await getText(page, 'Pending').first().waitFor()
+
+  await setStock(farm.owner, bin, { expectedCurrentBu: 9500, currentBu: 8800 })
+  await context.setOffline(false)
+
+  await expect(getRow(page, /1 more failed/)).toBeVisible()
+  expect(await fetchAmounts(farm)).toEqual({ 'Bin 1': 8800 })
 })
 
 test('a queued move that fails changes neither bin', async ({ page, context }) => {

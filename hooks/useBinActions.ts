@@ -30,7 +30,7 @@ export function useBinActions(bin: Bin): BinActions {
     markEmpty: () =>
       confirmStock(EMPTY_STOCK, {
         title: `Mark ${bin.name} empty?`,
-        message: `Its ${formatBushels(bin.currentBu)} of ${bin.grainType} comes off the book. The change shows in the bin's history.`,
+        message: `Its ${formatBushels(bin.currentBu)} of ${bin.grainType} comes off the book right away. The change shows in the bin's history.`,
         confirmLabel: 'Mark it empty',
         isDestructive: true,
       }),

@@ -8,7 +8,8 @@ import { useUser } from './useUser'
 
 /** After a split, the last load is the whole truckload at the bin that took the rest. */
 export function useLastLoad(): Truckload | undefined {
-  const lastLoad = findLastLoad(useFarm(), useUser().id, useNow())
+  const savedLoadId = usePreferencesStore((preferences) => preferences.lastSavedLoadId)
+  const lastLoad = findLastLoad(useFarm(), useUser().id, useNow(), savedLoadId)
   const lastSplit = usePreferencesStore((preferences) => preferences.lastSplit)
   return lastLoad && lastSplit?.id === lastLoad.id ? { ...lastLoad, ...lastSplit } : lastLoad
 }

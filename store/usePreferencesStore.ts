@@ -10,6 +10,7 @@ import { requireUser } from './useSessionStore'
 type Preferences = {
   lastFarmId: string | null
   weightUnit: WeightUnit
+  lastSavedLoadId?: string
   /** The whole amount of the last split load, with the id of its second part. */
   lastSplit?: LoadAmount & Pick<Truckload, 'id' | 'bushels'>
 }

@@ -28,7 +28,7 @@ export function CorrectLoadScreen({ route }: ScreenProps<'CorrectLoad'>): ReactN
   const [isVoided, setIsVoided] = useState(false)
 
   function createChanges(draft: LoadDraft): Change[] {
-    if (isVoided) return createLoadChanges(state, ids, draft)
+    if (isVoided) return createLoadChanges(state, ids, draft, load)
     return [createCorrectionChange(state, load, ids.loadId, draft)]
   }
 

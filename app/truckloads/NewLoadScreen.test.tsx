@@ -118,6 +118,39 @@ test('a bin with another grain keeps a typed moisture', async () => {
   expect(screen.getByLabelText('Moisture')).toHaveDisplayValue('18')
 })
 
+test('a bin with another grain blocks a chosen grain', async () => {
+  await openLoadForm([WHEAT_BIN, {}])
+  await fillField('Bushels', '800')
+  await pressButton('Grain: Choose')
+  await pressButton('Corn')
+
+  await pressButton(/^Which bin/)
+  await pressButton(/^Bin 1/)
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Grain doesn't match/)
+})
+
+test("a back-dated load's bin is remembered", async () => {
+  await openLoadForm([WHEAT_BIN, CORN_BIN])
+  await pressButton(/^Which bin/)
+  await pressButton(/^Bin 2/)
+  await fillField('Bushels', '800')
+  await pressButton('When: Now')
+  await fillField('Date and time', '2026-09-01T08:00')
+
+  await pressButton('Save load')
+
+  expect(screen.getByRole('button', { name: /^Repeat/ })).toHaveTextContent(/Corn into Bin 2/)
+})
+
+test('a repeat is blocked once its bin holds another grain', async () => {
+  await openFarmHome([CORN_BIN], createScaleHistory())
+
+  await pressButton(/^Repeat last load/)
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Grain doesn't match/)
+})
+
 test('a repeat copies the weights but not the ticket number', async () => {
   await openFarmHome([WHEAT_BIN], createScaleHistory({ ticketNo: '20417' }))
 

@@ -21,9 +21,12 @@ export function NewLoadScreen({ route }: ScreenProps<'NewLoad'>): ReactNode {
   const lastLoad = useLastLoad()
   const weightUnit = usePreferencesStore((preferences) => preferences.weightUnit)
   const failedMutation = useFailedMutation(failedMutationId)
-  const failedLoad = failedMutation?.type === 'createLoad' ? failedMutation : undefined
+  const failedLoad =
+    failedMutation?.type === 'createLoad'
+      ? { ...failedMutation.body, binId: failedMutation.binId }
+      : undefined
   const [ids] = useState(() => ({
-    loadId: failedLoad?.body.id ?? randomUUID(),
+    loadId: failedLoad?.id ?? randomUUID(),
     overflowLoadId: randomUUID(),
   }))
 
@@ -45,7 +48,7 @@ export function NewLoadScreen({ route }: ScreenProps<'NewLoad'>): ReactNode {
   const onlyBin = state.bins.length === 1 ? state.bins[0] : undefined
   const bin = findById(state.bins, initialBinId ?? lastLoad?.binId) ?? onlyBin
   const defaultValues = failedLoad
-    ? createLoadValues({ ...failedLoad.body, binId: failedLoad.binId }, weightUnit)
+    ? createLoadValues(failedLoad, weightUnit)
     : createNewLoadValues({ bin, direction, lastLoad, isRepeat }, weightUnit)
 
   return (
@@ -53,7 +56,7 @@ export function NewLoadScreen({ route }: ScreenProps<'NewLoad'>): ReactNode {
       title={failedLoad ? 'Edit load' : 'New load'}
       defaultValues={defaultValues}
       ids={ids}
-      createChanges={(draft) => createLoadChanges(state, ids, draft)}
+      createChanges={(draft) => createLoadChanges(state, ids, draft, failedLoad)}
       failedMutationId={failedMutationId}
       focusesAmount={!isRepeat && !failedLoad}
     />

@@ -23,6 +23,14 @@ test('a move is queued as one mutation', async () => {
   ])
 })
 
+test('a move names the grain that the user saw', async () => {
+  await enterWholeBinMove()
+
+  await pressButton('Save move')
+
+  expect(getQueuedMutations()).toMatchObject([{ body: { grainType: 'corn' } }])
+})
+
 test('drying takes the shrink off what arrives', async () => {
   await enterWholeBinMove()
 

@@ -15,6 +15,7 @@ import {
 import { TransferInputs } from '@/components/truckloads/transfer/TransferInputs'
 import { TransferPreview } from '@/components/truckloads/transfer/TransferPreview'
 import { findById, removeById } from '@/domain/collections'
+import { addInclusionAnswer } from '@/domain/inclusion'
 import { getBinsForGrain } from '@/domain/intake'
 import type { Change } from '@/domain/mutations/types'
 import { useBin } from '@/hooks/useBin'
@@ -28,7 +29,8 @@ import { submitChanges } from '@/store/changes'
 export function TransferScreen({ route }: ScreenProps<'Transfer'>): ReactNode {
   const { farmId, binId, failedMutationId } = route.params
   const source = useBin(binId)
-  const destinations = getBinsForGrain(removeById(useFarm().bins, binId), source.grainType)
+  const { bins } = useFarm()
+  const destinations = getBinsForGrain(removeById(bins, binId), source.grainType)
   const failedMutation = useFailedMutation(failedMutationId)
   const failedBody = failedMutation?.type === 'createTransfer' ? failedMutation.body : undefined
   const [ids] = useState(() => ({
@@ -36,8 +38,13 @@ export function TransferScreen({ route }: ScreenProps<'Transfer'>): ReactNode {
     destinationLoadId: randomUUID(),
   }))
 
-  function createChanges(fields: TransferFields): Change[] {
-    return [{ type: 'createTransfer', binId, body: { ...ids, ...fields } }]
+  function createChanges({ isIncludedInAdjustment, ...fields }: TransferFields): Change[] {
+    // A move that is already counted took what the source held before its amount was set.
+    const grainType = isIncludedInAdjustment ? null : source.grainType
+    const body = { ...ids, ...fields, grainType }
+    return [
+      addInclusionAnswer({ type: 'createTransfer', binId, body }, isIncludedInAdjustment, bins),
+    ]
   }
 
   const form = useForm({

@@ -5,6 +5,8 @@ import { openBinDetail, openLoadForm, openLoadLog } from '@/testing/farmScreens'
 import { fillField, pressButton, pressControl } from '@/testing/renderApp'
 import { getQueuedMutations } from '@/testing/session'
 
+const COUNT_TIME = '2026-09-02T12:00:00Z'
+
 async function enterOverflowingLoad() {
   await openBinDetail([{ currentBu: 9500 }, {}])
   await pressButton('Load in')
@@ -18,7 +20,7 @@ async function saveSplit() {
 }
 
 async function enterLoadBeforeCount() {
-  await openLoadForm([{ currentBu: 2000, lastSetStockAt: new Date().toISOString() }])
+  await openLoadForm([{ currentBu: 2000, lastSetStockAt: COUNT_TIME }])
   await fillField('Bushels', '800')
   await pressButton('When: Now')
   await fillField('Date and time', '2026-09-01T08:00')
@@ -94,6 +96,15 @@ test('a load that a later count includes leaves the amount unchanged', async () 
   await pressButton('Yes, only log it')
 
   expect(screen.getByText(/Bin 1 stays at 2,000 bu/)).toBeOnTheScreen()
+})
+
+test('a "No" is sent with the time of the count that it answers', async () => {
+  await enterLoadBeforeCount()
+
+  await pressButton('No, count it now')
+  await pressButton('Save load')
+
+  expect(getQueuedMutations()).toMatchObject([{ body: { answeredSetStockTimes: [COUNT_TIME] } }])
 })
 
 test('the answer about a later count can be changed', async () => {

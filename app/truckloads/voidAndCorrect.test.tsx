@@ -11,6 +11,12 @@ async function openLoad(loadOverrides = {}, snapshotOverrides = {}) {
   await pressButton(/^Wheat into/)
 }
 
+async function openPartlyHauledLoad() {
+  const loadOut = createLoad({ direction: 'out', bushels: 700, ledgerIndex: 2, resultingBu: 500 })
+  await openLoadLog([{ currentBu: 500 }], { recentEntries: [loadOut, createLoad()] })
+  await pressButton(/^Wheat into/)
+}
+
 test('a void needs a reason', async () => {
   await openLoad()
 
@@ -39,9 +45,7 @@ test('a void before a set amount says that the bin is unchanged', async () => {
 })
 
 test('a void of grain that has since been hauled out says what to do first', async () => {
-  const loadOut = createLoad({ direction: 'out', bushels: 700, ledgerIndex: 2, resultingBu: 500 })
-  await openLoadLog([{ currentBu: 500 }], { recentEntries: [loadOut, createLoad()] })
-  await pressButton(/^Wheat into/)
+  await openPartlyHauledLoad()
 
   await pressButton('Void')
 
@@ -64,6 +68,24 @@ test("a correction keeps the load's unit and test weight", async () => {
   await pressButton('Save correction')
 
   expect(getQueuedMutations()).toMatchObject([{ body: { netKg: 27_000, testWeightLbPerBu: 58 } }])
+})
+
+test("a correction's preview states no moisture", async () => {
+  await openLoad()
+  await pressButton('Correct')
+
+  await fillField('Moisture', '19')
+
+  expect(screen.getByText('Bin 1 will hold 1,200 bu, 12% full')).toBeOnTheScreen()
+})
+
+test('a correction below what has since been hauled out says what to do first', async () => {
+  await openPartlyHauledLoad()
+  await pressButton('Correct')
+
+  await fillField('Bushels', '600')
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/A later load took this grain out/)
 })
 
 test("a deleted bin's load cannot be voided", async () => {

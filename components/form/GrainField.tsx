@@ -31,6 +31,7 @@ export function GrainField<Input extends FieldValues, Output>({
     grainCountBeforeAdd.current = null
     if (grainName !== field.value) onChange?.()
     field.onChange(grainName)
+    field.onBlur()
   }
 
   function addGrain(): void {

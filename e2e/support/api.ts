@@ -110,6 +110,16 @@ export async function addMember(farm, role, displayName = 'Dana') {
   return member
 }
 
+export async function setStock(account, bin, fields) {
+  await account.api.post(`/bins/${bin.id}/adjustments`, {
+    id: randomUUID(),
+    kind: 'setStock',
+    grainType: 'wheat',
+    occurredAt: new Date().toISOString(),
+    ...fields,
+  })
+}
+
 export async function fetchSnapshot(farm) {
   const response = await farm.owner.api.get(`/farms/${farm.id}/snapshot`)
   return response.data

@@ -8,7 +8,7 @@ import { BlockNotice } from './BlockNotice'
 type Props = {
   rejection: Rejection | undefined
   values: { occurredAt: string | null; isIncludedInAdjustment: boolean | null }
-  canFixAmount?: boolean
+  isCorrection?: boolean
   onAnswerIncluded: (isIncluded: boolean | null) => void
   /** Remedies that come before the ones for the bin. */
   children?: ReactNode
@@ -18,7 +18,7 @@ type Props = {
 export function BlockSection({
   rejection,
   values,
-  canFixAmount = true,
+  isCorrection = false,
   onAnswerIncluded,
   children,
 }: Props): ReactNode {
@@ -29,8 +29,9 @@ export function BlockSection({
       {rejection && (
         <BlockNotice
           rejection={rejection}
+          isCorrection={isCorrection}
           // Fixing an amount answers "No" for both bins, which would count one of them twice.
-          canFixAmount={canFixAmount && isIncludedInAdjustment !== true}
+          canFixAmount={!isCorrection && isIncludedInAdjustment !== true}
           onAnswerIncluded={onAnswerIncluded}
         >
           {children}

@@ -49,7 +49,7 @@ export function LoadRemedies({ form, draft, bin, rejection }: Props): ReactNode 
       { currentBu, grainType: draft.grainType, moisturePct: bin.moisturePct },
       {
         title: `Did this load empty ${bin.name}?`,
-        message: `The bin's amount before the load is set to ${formatBushels(currentBu)}, so saving the load leaves it empty.`,
+        message: `The bin is set to ${formatBushels(currentBu)} right away. Then save the load to leave it empty.`,
         confirmLabel: 'Set the amount',
       },
     )

@@ -60,6 +60,7 @@ export function LoadEditor({
 
   const submission = useFormSave(form, async (savedDraft) => {
     await submitChanges(farm.id, createChanges(savedDraft), failedMutationId)
+    if (!isCorrection) updatePreferences({ lastSavedLoadId: loads.at(-1)?.id })
     if (loads.length > 1) {
       const bushels = sumDecimals(loads.map((load) => load.bushels))
       updatePreferences({ lastSplit: { ...savedDraft.amount, bushels, id: ids.overflowLoadId } })

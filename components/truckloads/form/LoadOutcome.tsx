@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { TextButton } from '@/components/ui/TextButton'
 import { findById } from '@/domain/collections'
 import type { LoadDraft } from '@/domain/loadChanges'
-import type { Truckload } from '@/domain/types'
+import type { Bin, Truckload } from '@/domain/types'
 import type { ChangePreview } from '@/hooks/useChangePreview'
 import { useFarm } from '@/hooks/useFarm'
 
@@ -35,15 +35,21 @@ export function LoadOutcome({
   const isBlockedAtBin =
     bin !== undefined && rejection?.binId === bin.id && rejection.reason !== 'loadVoided'
 
+  function findPlannedBin(load: Truckload): Bin | undefined {
+    const plannedBin = preview.findBin(load.binId)
+    // Only the server's replay gives the moisture after a correction.
+    return plannedBin && isCorrection ? { ...plannedBin, moisturePct: null } : plannedBin
+  }
+
   return (
     <>
       {loads.map((load) => (
-        <LoadPreview key={load.id} load={load} plannedBin={preview.findBin(load.binId)} />
+        <LoadPreview key={load.id} load={load} plannedBin={findPlannedBin(load)} />
       ))}
       <BlockSection
         rejection={rejection}
         values={draft}
-        canFixAmount={!isCorrection}
+        isCorrection={isCorrection}
         onAnswerIncluded={(isIncluded) => form.setValue('isIncludedInAdjustment', isIncluded)}
       >
         {isBlockedAtBin && isCorrection && correctionRemedy}

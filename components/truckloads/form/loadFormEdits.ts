@@ -4,10 +4,13 @@ import { updatePreferences } from '@/store/usePreferencesStore'
 
 import type { LoadFormApi } from './loadFormSchema'
 
+function isNewLoad(form: LoadFormApi): boolean {
+  return form.formState.defaultValues?.occurredAt === null
+}
+
 /** Clears a value that was carried over from the last load and not retyped. */
 function clearCarriedValue(form: LoadFormApi, name: 'moisturePct' | 'counterparty' | 'tare'): void {
-  const isNewLoad = form.formState.defaultValues?.occurredAt === null
-  if (isNewLoad && !form.getFieldState(name).isDirty) form.setValue(name, '')
+  if (isNewLoad(form) && !form.getFieldState(name).isDirty) form.setValue(name, '')
 }
 
 /** Another grain or direction is another haul, with its own moisture and field. */
@@ -37,6 +40,8 @@ export function changeLoadDirection(form: LoadFormApi, direction: Direction): vo
 export function changeLoadBin(form: LoadFormApi, bin: Bin): void {
   clearBlockAnswers(form)
   form.setValue('binId', bin.id, AS_USER_EDIT)
+  // The bin's grain is only a default. One that the user chose stays, so a mismatch is blocked.
+  if (!isNewLoad(form) || form.getFieldState('grainType').isTouched) return
   if (bin.grainType === null || bin.grainType === form.getValues('grainType')) return
   clearCarriedValues(form)
   form.setValue('grainType', bin.grainType, AS_USER_EDIT)

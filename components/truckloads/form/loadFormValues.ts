@@ -75,7 +75,7 @@ export function createNewLoadValues(
   const target = {
     direction: context.direction ?? lastLoad?.direction ?? 'in',
     binId: bin?.id ?? '',
-    grainType: bin?.grainType ?? lastLoad?.grainType ?? '',
+    grainType: (isRepeat ? lastLoad : bin)?.grainType ?? lastLoad?.grainType ?? '',
   }
   const isSameHaul =
     target.direction === lastLoad?.direction && target.grainType === lastLoad.grainType

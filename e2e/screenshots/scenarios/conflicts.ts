@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto'
 
-import { addBin, addMember, createFarm, logLoad } from '../../support/api'
-import { getByRole, openFarm } from '../../support/app'
+import {
+  addBin,
+  addMember,
+  createFarm,
+  expireSubscription,
+  logLoad,
+  setStock,
+} from '../../support/api'
+import { getButton, getByRole, openFarm } from '../../support/app'
 import { saveNewLoad } from '../../support/farmScreens'
 import { test } from '../tour'
 
@@ -38,14 +45,7 @@ test('a load that arrives after the amount was set', async ({ page, context, tou
   await context.setOffline(true)
   await saveNewLoad(page, '905')
   await tour.tapButtons(/waiting to sync/)
-  await farm.owner.api.post(`/bins/${bin.id}/adjustments`, {
-    id: randomUUID(),
-    kind: 'setStock',
-    expectedCurrentBu: 4000,
-    currentBu: 4900,
-    grainType: 'wheat',
-    occurredAt: new Date().toISOString(),
-  })
+  await setStock(farm.owner, bin, { expectedCurrentBu: 4000, currentBu: 4900 })
   await context.setOffline(false)
   await tour.dismissFailureToast()
   await tour.captureScreen('07-already-counted', 'Discard')
@@ -112,4 +112,50 @@ test('unsent work of an editor who became a viewer', async ({ page, context, tou
   await tour.dismissFailureToast()
   await tour.tapButtons(/1 more failed/)
   await tour.captureScreen('15-held-change', 'This also holds back')
+})
+
+test('a void of a load that another member corrects', async ({ page, context, tour }) => {
+  const farm = await createFarm()
+  const load = await logLoad(farm.owner, await addBin(farm), { bushels: 1000 })
+  await openFarm(page, farm)
+  await context.setOffline(true)
+  await tour.tapButtons(/^Wheat into/, 'Void')
+  await tour.fillFields({ Reason: 'Wrong bin' })
+  await tour.tapButtons('Void this load', /waiting to sync/)
+  await farm.owner.api.post(`/truckloads/${load.id}/correct`, { id: randomUUID(), bushels: 1010 })
+  await context.setOffline(false)
+  await tour.dismissFailureToast()
+  await tour.captureScreen('16-corrected-first', 'That load:')
+})
+
+test('a correction to a time before the amount was set', async ({ page, tour }) => {
+  const farm = await createFarm()
+  const bin = await addBin(farm)
+  await setStock(farm.owner, bin, { expectedCurrentBu: 0, currentBu: 5000 })
+  await logLoad(farm.owner, bin, { bushels: 1000 })
+  await openFarm(page, farm)
+  await tour.tapButtons(/^Wheat into/, 'Correct', /^When/)
+  await page.locator('input[type=datetime-local]').fill('2026-09-01T08:00')
+  await tour.tapButtons('Done')
+  await tour.captureScreen('17-earlier-time', 'Yes, only log it')
+  await tour.tapButtons('Yes, only log it')
+  await tour.captureScreen('18-counted-correction', 'Change whether it was counted')
+})
+
+test('loads that are sent after the subscription ended', async ({ page, context, tour }) => {
+  const farm = await createFarm()
+  await addBin(farm, { currentBu: 4000 })
+  await openFarm(page, farm)
+  await context.setOffline(true)
+  for (const ticketNo of ['20417', '20418']) {
+    await tour.tapButtons('New load')
+    await tour.fillFields({ Bushels: '905', Moisture: '14.2', 'Ticket number': ticketNo })
+    await tour.tapButtons('Save load')
+  }
+  await tour.tapButtons(/waiting to sync/)
+  await expireSubscription(farm.owner)
+  await context.setOffline(false)
+  await getButton(page, 'Retry all').waitFor()
+  await tour.dismissFailureToast()
+  await tour.captureScreen('19-retry-all', 'Retry all')
 })
