@@ -1,4 +1,4 @@
-import Big from 'big.js'
+import type Big from 'big.js'
 
 import {
   BUSHELS_PER_CUBIC_FOOT,
