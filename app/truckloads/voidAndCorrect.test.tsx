@@ -79,6 +79,19 @@ test("a correction's preview states no moisture", async () => {
   expect(screen.getByText('Bin 1 will hold 1,200 bu, 12% full')).toBeOnTheScreen()
 })
 
+test('a correction that a set amount already counts shows the lower amount', async () => {
+  const bin = { currentBu: 6200, lastSetStockAt: '2026-09-02T12:00:00Z' }
+  await openLoadLog([bin], { recentEntries: [createLoad({ resultingBu: 6200 })] })
+  await pressButton(/^Wheat into/)
+  await pressButton('Correct')
+  await pressButton(/^When/)
+  await fillField('Date and time', '2026-09-01T08:00')
+
+  await pressButton('Yes, only log it')
+
+  expect(screen.getByText(/^Bin 1 will hold 5,000 bu/)).toBeOnTheScreen()
+})
+
 test('a correction below what has since been hauled out says what to do first', async () => {
   await openPartlyHauledLoad()
   await pressButton('Correct')

@@ -26,6 +26,7 @@ export function FailedItemCard({ item }: { item: FailedItem }): ReactNode {
   const summary = describeMutation(mutation, state?.bins ?? [])
   const load = mutation.type === 'createLoad' ? mutation.body : undefined
   const time = formatDayAndTime(load?.occurredAt ?? mutation.createdAt, now)
+  const detailLines = [joinDetails([state?.farm.name, time]), load && describeTicket(load)]
   const cause = describeRejection(rejection)
   const isCauseInTitle = rejection.reason === 'stockChanged'
 
@@ -36,10 +37,7 @@ export function FailedItemCard({ item }: { item: FailedItem }): ReactNode {
       title={describeFailure(mutation, rejection)}
     >
       <View style={styles.summary}>
-        <ListRow
-          title={summary}
-          subtitle={joinDetails([state?.farm.name, time, load && describeTicket(load)])}
-        />
+        <ListRow title={summary} subtitle={detailLines.filter(Boolean).join('\n')} />
       </View>
       <View style={styles.cause}>
         {!isCauseInTitle && <AppText variant="control">{cause.title}</AppText>}

@@ -8,6 +8,7 @@ import { SplitRow } from '@/components/ui/SplitRow'
 import { Colors } from '@/constants/colors'
 import { Spacing } from '@/constants/layout'
 import { getFillFraction, getFillPct } from '@/domain/bins'
+import { findById } from '@/domain/collections'
 import { getScaleTicket } from '@/domain/loadAmount'
 import type { Bin, Truckload } from '@/domain/types'
 import { useFarm } from '@/hooks/useFarm'
@@ -15,9 +16,11 @@ import { formatWeight } from '@/utils/describeLoad'
 import { formatBushels, formatMoisture, formatTenths, formatTestWeight } from '@/utils/formatNumber'
 import { getGrainColor } from '@/utils/grainColor'
 
-function describeResult(load: Truckload, bin: Bin): string {
+function describeResult(load: Truckload, bin: Bin, bookBu: number | undefined): string {
   const amount = formatBushels(bin.currentBu)
-  if (!load.affectsStock) return `${bin.name} stays at ${amount}, since its amount was set later`
+  if (!load.affectsStock && bin.currentBu === bookBu) {
+    return `${bin.name} stays at ${amount}, since its amount was set later`
+  }
   if (bin.currentBu === 0) return `${bin.name} will be empty`
   const moisture = bin.moisturePct === null ? '' : ` at ${formatMoisture(bin.moisturePct)}`
   return `${bin.name} will hold ${amount}${moisture}, ${getFillPct(bin)}% full`
@@ -26,9 +29,10 @@ function describeResult(load: Truckload, bin: Bin): string {
 type Props = { load: Truckload; plannedBin: Bin | undefined; caption?: string }
 
 export function LoadPreview({ load, plannedBin, caption }: Props): ReactNode {
-  const { grainTypes } = useFarm()
+  const { bins, grainTypes } = useFarm()
   if (!plannedBin) return null
 
+  const bookBu = findById(bins, load.binId)?.currentBu
   const ticket = getScaleTicket(load)
   const color = getGrainColor(load.grainType, grainTypes)
   const loadFraction = load.affectsStock ? load.bushels / plannedBin.capacityBu : 0
@@ -52,7 +56,7 @@ export function LoadPreview({ load, plannedBin, caption }: Props): ReactNode {
           { fraction: loadFraction, color, isPlanned: true },
         ]}
       />
-      <AppText variant="caption">{describeResult(load, plannedBin)}</AppText>
+      <AppText variant="caption">{describeResult(load, plannedBin, bookBu)}</AppText>
     </Card>
   )
 }
