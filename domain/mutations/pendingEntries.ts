@@ -4,7 +4,7 @@ import type { Adjustment, Bin, LedgerEntry, Truckload } from '../types'
 import type { Mutation } from './types'
 
 // The server assigns the real index. Until then the entry sorts after every accepted one.
-const PENDING_LEDGER_INDEX = 2 ** 31
+export const PENDING_LEDGER_INDEX = 2 ** 31
 
 type CommonFields = Omit<
   Adjustment,
@@ -51,8 +51,12 @@ export function createPendingLoad(mutation: Mutation, bin: Bin, fields: LoadFiel
 }
 
 /** Each pending entry gets a higher `ledgerIndex` than the previous one. */
+export function getNextLedgerIndex(entries: LedgerEntry[]): number {
+  return PENDING_LEDGER_INDEX + entries.length
+}
+
 export function prependEntry(entries: LedgerEntry[], entry: LedgerEntry): LedgerEntry[] {
-  return [{ ...entry, ledgerIndex: PENDING_LEDGER_INDEX + entries.length }, ...entries]
+  return [{ ...entry, ledgerIndex: getNextLedgerIndex(entries) }, ...entries]
 }
 
 /** Changes the matching entries, and the copies of them that transfers hold as counterparts. */
