@@ -2,6 +2,7 @@ import { createLoad, createLoadChange, createMutation } from '@/testing/factorie
 import {
   createAdjustmentChange,
   createCorrectionChange,
+  createTransferChange,
   createVoidChange,
 } from '@/testing/ledgerChanges'
 
@@ -79,6 +80,14 @@ test("discarding a bin's setup drops its edits and keeps its loads", () => {
   )
 
   expect(items.map((item) => item.mutation)).toEqual([LOAD, CORRECTION])
+})
+
+test("discarding a bin's setup keeps its moves", () => {
+  const transfer = createMutation(createTransferChange())
+
+  const items = discardFailedItem(failFirstChange([BIN, transfer], 'elementHasBin'), BIN)
+
+  expect(items.map((item) => item.mutation)).toEqual([transfer])
 })
 
 test('a failed yard takes its element, bin and load with it, and no other load', () => {

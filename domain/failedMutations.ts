@@ -76,7 +76,7 @@ export function requeueFailedItem(
 export function discardFailedItem(items: QueueItem[], mutation: Mutation): QueueItem[] {
   const dependents = findFailedItem(items, mutation.id)?.dependents ?? []
   const loadMutations = dependents
-    .filter((dependent) => dependent.type === 'createLoad')
+    .filter((dependent) => dependent.type === 'createLoad' || dependent.type === 'createTransfer')
     .flatMap((load) => [load, ...findDependents(load, dependents)])
   // The server rejects each for its missing bin or grain, which puts it in the Failed list.
   return appendMutations(removeMutations(items, [mutation]), loadMutations)
