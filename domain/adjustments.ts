@@ -1,24 +1,34 @@
 import type { Change } from './mutations/types'
 import type { Stock } from './stock'
-import type { Bin, LedgerEntry } from './types'
+import type { Bin, LedgerEntry, Schemas } from './types'
+
+type CommonFields = Pick<
+  Schemas['SetStockCreate'],
+  'id' | 'occurredAt' | 'expectedCurrentBu' | 'expectedGrainType'
+>
+
+/** The expected stock stops an adjustment that syncs after the bin has changed. */
+function createCommonFields(id: string, { currentBu, grainType }: Bin): CommonFields {
+  const occurredAt = new Date().toISOString()
+  return { id, occurredAt, expectedCurrentBu: currentBu, expectedGrainType: grainType }
+}
 
 export function createSetStockChange(id: string, bin: Bin, stock: Stock): Change {
   const { currentBu, grainType, moisturePct } = stock
-  const occurredAt = new Date().toISOString()
-  const body = { id, occurredAt, currentBu, grainType, moisturePct }
+  const keepsMoisture = grainType === bin.grainType && moisturePct === bin.moisturePct
+  const moisture = keepsMoisture ? { keepsMoisture } : { moisturePct }
   return {
     type: 'createAdjustment',
     binId: bin.id,
-    body: { ...body, kind: 'setStock', expectedCurrentBu: bin.currentBu },
+    body: { ...createCommonFields(id, bin), kind: 'setStock', currentBu, grainType, ...moisture },
   }
 }
 
 export function createSetMoistureChange(id: string, bin: Bin, moisturePct: number): Change {
-  const occurredAt = new Date().toISOString()
   return {
     type: 'createAdjustment',
     binId: bin.id,
-    body: { id, occurredAt, kind: 'setMoisture', moisturePct },
+    body: { ...createCommonFields(id, bin), kind: 'setMoisture', moisturePct },
   }
 }
 

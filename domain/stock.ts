@@ -62,10 +62,25 @@ export function applyTruckload(bin: Bin, load: Load): Stock {
   })
 }
 
+/** Whether `bin` still holds what the user saw when they made `adjustment`. */
+export function hasExpectedStock(bin: Bin, adjustment: AdjustmentCreate): boolean {
+  const expectedBu = adjustment.expectedCurrentBu ?? bin.currentBu
+  const expectedGrainType = adjustment.expectedGrainType ?? bin.grainType
+  return expectedBu === bin.currentBu && expectedGrainType === bin.grainType
+}
+
+function checkExpectedStock(bin: Bin, adjustment: AdjustmentCreate): void {
+  if (hasExpectedStock(bin, adjustment)) return
+  const { id: binId, currentBu, grainType } = bin
+  const message = `${currentBu} bu of ${grainType} is not the expected stock of bin ${binId}`
+  throwRejection('stockChanged', message, { binId, currentBu })
+}
+
 export function applyAdjustment(bin: Bin, adjustment: AdjustmentCreate): Stock {
   const { id: binId, currentBu, grainType } = bin
   if (adjustment.kind === 'setMoisture') {
     if (currentBu === 0) throwRejection('binEmpty', `Bin ${binId} is empty`, { binId })
+    checkExpectedStock(bin, adjustment)
     return { currentBu, grainType, moisturePct: adjustment.moisturePct }
   }
   if (adjustment.currentBu > 0 && !adjustment.grainType) {
@@ -73,17 +88,11 @@ export function applyAdjustment(bin: Bin, adjustment: AdjustmentCreate): Stock {
       field: 'grainType',
     })
   }
-  if (adjustment.expectedCurrentBu !== currentBu) {
-    throwRejection(
-      'stockChanged',
-      `expectedCurrentBu ${adjustment.expectedCurrentBu} differs from currentBu ${currentBu}`,
-      { binId, currentBu },
-    )
-  }
+  checkExpectedStock(bin, adjustment)
   return validateStock(bin, {
     currentBu: adjustment.currentBu,
     grainType: adjustment.grainType ?? null,
-    moisturePct: adjustment.moisturePct ?? null,
+    moisturePct: adjustment.keepsMoisture ? bin.moisturePct : (adjustment.moisturePct ?? null),
   })
 }
 

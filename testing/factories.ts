@@ -83,6 +83,7 @@ export function createBin({ currentBu = 0, lastSetStockAt = null, ...overrides }
     updatedAt: PAST_TIME,
     updatedBy: USER_ID,
     updatedByName: 'Sam',
+    lastSetStockIndex: 0,
     lastSetStockAt,
     lastSetStockClientTime: lastSetStockAt,
     ...overrides,

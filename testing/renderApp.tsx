@@ -1,6 +1,7 @@
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native'
 
 import { App } from '@/app/App'
+import { saveSnapshot } from '@/store/useFarmStore'
 
 import { createServices } from './createServices'
 import { createSnapshot, createUser } from './factories'
@@ -42,6 +43,12 @@ export async function renderFarm(snapshot = createSnapshot(), options = {}) {
   const services = await renderApp({ snapshots: [snapshot], ...options })
   await pressButton(new RegExp(`^${snapshot.farm.name}`))
   return services
+}
+
+/** Replaces the cached farm, as a pull does after another member's change. */
+export async function receiveSnapshot(overrides) {
+  await act(() => saveSnapshot(createSnapshot({ revision: 2, ...overrides })))
+  await flushUpdates()
 }
 
 export async function pressControl(role, name) {

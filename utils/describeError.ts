@@ -45,7 +45,7 @@ const TEXT_BY_REASON: Record<
     "Grain doesn't match",
     conflictingLoadId
       ? 'A later load put another grain in this bin. Void that load first.'
-      : `The bin holds ${binGrainType}, and grains can't be mixed.`,
+      : describeBinGrain(binGrainType),
   ],
   stockChanged: ["The bin's amount has changed", 'Check what was logged since, then confirm.'],
   predatesAdjustment: [
@@ -129,6 +129,10 @@ const TEXT_BY_REASON: Record<
   internalError: UNEXPECTED,
   malformedRequest: UNEXPECTED,
   methodNotAllowed: UNEXPECTED,
+}
+
+function describeBinGrain(grainName: string | undefined): string {
+  return grainName ? `The bin holds ${grainName}, and grains can't be mixed.` : 'The bin is empty.'
 }
 
 function formatDelay(seconds: number): string {

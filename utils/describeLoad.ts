@@ -1,5 +1,5 @@
 import { getScaleTicket, type ScaleTicket } from '@/domain/loadAmount'
-import type { LedgerEntry, Schemas, Truckload } from '@/domain/types'
+import type { Direction, LedgerEntry, Schemas, Truckload } from '@/domain/types'
 
 import { formatBushels, formatMoisture, formatNumber, formatTenths } from './formatNumber'
 import { capitalizeFirst, formatAuthor, joinDetails } from './formatText'
@@ -46,8 +46,8 @@ export function summarizeLoads(loads: Truckload[]): string {
 }
 
 /** "60,600 lb net · 14.2% · Ticket 20417", for a load that has no screen of its own. */
-export function describeTicket(load: Schemas['TruckloadCreate']): string {
-  const { direction, moisturePct = null, ticketNo, counterparty, note } = load
+export function describeTicket(load: Schemas['TruckloadCorrection'], direction: Direction): string {
+  const { moisturePct = null, ticketNo, counterparty, note } = load
   const ticket = getScaleTicket(load)
   return joinDetails([
     ticket && `${formatWeight(ticket.net, ticket)} net`,

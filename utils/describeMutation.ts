@@ -2,9 +2,12 @@ import { findById } from '@/domain/collections'
 import { calculateBushels } from '@/domain/loadAmount'
 import type { Mutation } from '@/domain/mutations/types'
 import type { Rejection, RejectionReason } from '@/domain/rejection'
+import type { AdjustmentCreate } from '@/domain/stock'
 import type { Bin } from '@/domain/types'
 
+import { describeTicket } from './describeLoad'
 import { formatBushels, formatMoisture } from './formatNumber'
+import { joinDetails } from './formatText'
 
 const SUBJECTS: Partial<Record<Mutation['type'], string>> = {
   createLoad: 'Load',
@@ -29,6 +32,12 @@ export function describeFailure(mutation: Mutation, { reason }: Rejection): stri
   const subject = SUBJECTS[mutation.type] ?? 'Change'
   if (reason === 'duplicateId') return `${subject} already saved`
   return CAUSES[reason] ? `${subject} not saved: ${CAUSES[reason]}` : `${subject} not saved`
+}
+
+export function formatAdjustmentValue(adjustment: AdjustmentCreate): string {
+  return adjustment.kind === 'setStock'
+    ? formatBushels(adjustment.currentBu)
+    : formatMoisture(adjustment.moisturePct)
 }
 
 /** "1,010 bu wheat into Bin 6". */
@@ -56,17 +65,13 @@ export function describeMutation(mutation: Mutation, bins: Bin[]): string {
     case 'createBin':
       return `Set up ${mutation.body.name}`
     case 'updateBin':
-      return `Edit ${getBinName(mutation.binId)}`
+      return `Edit ${mutation.body.testWeightLbPerBu ? 'the test weight of ' : ''}${getBinName(mutation.binId)}`
     case 'updateGrainType':
       return 'Edit a grain type'
     case 'deleteGrainType':
       return 'Delete a grain type'
-    case 'createAdjustment': {
-      const { body, binId } = mutation
-      const value =
-        body.kind === 'setStock' ? formatBushels(body.currentBu) : formatMoisture(body.moisturePct)
-      return `Set ${getBinName(binId)} to ${value}`
-    }
+    case 'createAdjustment':
+      return `Set ${getBinName(mutation.binId)} to ${formatAdjustmentValue(mutation.body)}`
     case 'createLoad': {
       const { body, binId } = mutation
       const preposition = body.direction === 'in' ? 'into' : 'out of'
@@ -76,11 +81,20 @@ export function describeMutation(mutation: Mutation, bins: Bin[]): string {
     case 'createTransfer': {
       const { body, binId } = mutation
       const route = `from ${getBinName(binId)} to ${getBinName(body.destinationBinId)}`
-      return `Move ${formatBushels(body.bushels)} ${route}`
+      const amount = `${formatBushels(body.bushels)} ${body.grainType ?? ''}`.trim()
+      return `Move ${amount} ${route}`
     }
     case 'voidLoad':
       return `Void ${formatBushels(mutation.load.bushels)} at ${mutation.load.binName}`
     case 'correctLoad':
       return `Correct ${formatBushels(mutation.load.bushels)} at ${mutation.load.binName}`
   }
+}
+
+/** The typed values that `describeMutation` leaves out. */
+export function describeMutationValues(mutation: Mutation): string {
+  if (mutation.type === 'createLoad') return describeTicket(mutation.body, mutation.body.direction)
+  if (mutation.type !== 'correctLoad') return ''
+  const { body, load } = mutation
+  return `Change to ${joinDetails([body.bushels ? formatBushels(body.bushels) : null, describeTicket(body, load.direction)])}`
 }

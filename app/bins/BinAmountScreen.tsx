@@ -11,6 +11,7 @@ import {
 } from '@/components/bins/adjustment/amountForm'
 import { StockChangeSummary } from '@/components/bins/adjustment/StockChangeSummary'
 import { StockNotices } from '@/components/bins/adjustment/StockNotices'
+import { UnsavedAdjustment } from '@/components/bins/adjustment/UnsavedAdjustment'
 import { BinSummaryCard } from '@/components/bins/BinSummaryCard'
 import { FormScreen } from '@/components/form/FormScreen'
 import { GrainField } from '@/components/form/GrainField'
@@ -32,17 +33,17 @@ export function BinAmountScreen({ route }: ScreenProps<'BinAmount'>): ReactNode 
   const failedMutation = useFailedMutation(failedMutationId)
   const failedBody = failedMutation?.type === 'createAdjustment' ? failedMutation.body : undefined
   const [entryId] = useState(() => failedBody?.id ?? randomUUID())
-  const [knownStock] = useState(() =>
-    failedBody?.kind === 'setStock' ? { ...bin, currentBu: failedBody.expectedCurrentBu } : bin,
-  )
+  const [expectedBu] = useState(failedBody?.expectedCurrentBu ?? bin.currentBu)
 
   function createChanges(stock: Stock): Change[] {
-    return [createAmountChange(entryId, bin, knownStock, stock)]
+    return [createAmountChange(entryId, bin, stock)]
   }
 
   const form = useForm({
     resolver: zodResolver(amountSchema),
-    defaultValues: createAmountValues({ ...bin, ...failedBody }, failedBody !== undefined),
+    // Unedited fields follow the book, so saving cannot undo another member's change to them.
+    values: createAmountValues(bin, failedBody),
+    resetOptions: { keepDirty: true, keepDirtyValues: true },
   })
   const stock = amountSchema.safeParse(useFormValues(form)).data
   const preview = useChangePreview(stock, createChanges)
@@ -57,10 +58,11 @@ export function BinAmountScreen({ route }: ScreenProps<'BinAmount'>): ReactNode 
       saveLabel="Save amount"
       submission={submission}
       rejection={preview.rejection}
-      footerNote={<StockChangeSummary bin={bin} expectedBu={knownStock.currentBu} />}
+      footerNote={<StockChangeSummary bin={bin} expectedBu={expectedBu} />}
     >
       <BinSummaryCard bin={bin} plannedBin={preview.findBin(binId)} />
       <Card>
+        {failedBody && <UnsavedAdjustment adjustment={failedBody} />}
         <NumberField
           control={form.control}
           name="currentBu"
@@ -75,7 +77,7 @@ export function BinAmountScreen({ route }: ScreenProps<'BinAmount'>): ReactNode 
           <NumberField control={form.control} name="moisturePct" label="Moisture" unit="%" />
         </Columns>
       </Card>
-      <StockNotices bin={bin} expectedBu={knownStock.currentBu} rejection={preview.rejection} />
+      <StockNotices bin={bin} expectedBu={expectedBu} rejection={preview.rejection} />
     </FormScreen>
   )
 }

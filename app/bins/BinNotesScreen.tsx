@@ -12,6 +12,8 @@ import { TextField } from '@/components/form/TextField'
 import { Card } from '@/components/ui/Card'
 import { getChangedFields } from '@/domain/changedFields'
 import { TEST_WEIGHT_RANGE } from '@/domain/limits'
+import type { Change } from '@/domain/mutations/types'
+import type { Bin } from '@/domain/types'
 import { useBin } from '@/hooks/useBin'
 import { useFormSave } from '@/hooks/useFormSave'
 import { submitChanges } from '@/store/changes'
@@ -22,6 +24,18 @@ const schema = z.object({
   testWeightLbPerBu: createNumberSchema(TEST_WEIGHT_RANGE),
 })
 
+/** A test weight is rejected once the bin holds another grain, so the notes are sent apart. */
+function createChanges(bin: Bin, values: z.output<typeof schema>): Change[] {
+  const { notes, testWeightLbPerBu } = getChangedFields(bin, values)
+  const bodies = [
+    notes !== undefined && { notes },
+    testWeightLbPerBu !== undefined && { testWeightLbPerBu, expectedGrainType: bin.grainType },
+  ]
+  return bodies
+    .filter((body) => body !== false)
+    .map((body) => ({ type: 'updateBin', binId: bin.id, body }))
+}
+
 export function BinNotesScreen({ route }: ScreenProps<'BinNotes'>): ReactNode {
   const { farmId, binId } = route.params
   const bin = useBin(binId)
@@ -31,9 +45,7 @@ export function BinNotesScreen({ route }: ScreenProps<'BinNotes'>): ReactNode {
     defaultValues: { notes: bin.notes, testWeightLbPerBu: formatFieldValue(bin.testWeightLbPerBu) },
   })
   const submission = useFormSave(form, (values) =>
-    submitChanges(farmId, [
-      { type: 'updateBin', binId, body: getChangedFields(initialBin, values) },
-    ]),
+    submitChanges(farmId, createChanges(initialBin, values)),
   )
 
   return (

@@ -1,17 +1,37 @@
 import { screen } from '@testing-library/react-native'
 
 import { createSetStockChange } from '@/domain/adjustments'
-import { createBin, createLoad, createLoadChange, createSnapshot } from '@/testing/factories'
-import { createVoidChange } from '@/testing/ledgerChanges'
+import { usePreferencesStore } from '@/store/usePreferencesStore'
+import {
+  createBin,
+  createBins,
+  createLoad,
+  createLoadChange,
+  createSnapshot,
+} from '@/testing/factories'
+import {
+  createCorrectionChange,
+  createTransferChange,
+  createVoidChange,
+} from '@/testing/ledgerChanges'
 import { createReply, mockApi } from '@/testing/mockApi'
 import { createFailedQueue } from '@/testing/queues'
 import { fillField, pressButton, renderApp } from '@/testing/renderApp'
 import { getQueuedMutations } from '@/testing/session'
 import { getQueueStatuses } from '@/testing/sync'
 
+const KNOWN_BIN = createBin({ currentBu: 1000 })
+const SET_AMOUNT = createSetStockChange('entry-1', KNOWN_BIN, { ...KNOWN_BIN, currentBu: 950 })
+
 async function openFailedList(change, reason, { snapshots = [createSnapshot()], ...details } = {}) {
   await renderApp({ snapshots, queue: createFailedQueue(change, reason, details) })
   await pressButton(/saved/)
+}
+
+function openStaleAmount() {
+  const recentEntries = [createLoad({ bushels: 500, resultingBu: 1500 })]
+  const snapshot = createSnapshot({ bins: [createBin({ currentBu: 1500 })], recentEntries })
+  return openFailedList(SET_AMOUNT, 'stockChanged', { snapshots: [snapshot] })
 }
 
 test('a failed load is listed after the user has left its farm', async () => {
@@ -68,16 +88,56 @@ test('an edited load keeps its id and its time', async () => {
   expect(getQueuedMutations()).toMatchObject([{ body: { ...original, bushels: 500 } }])
 })
 
-test('an amount that missed a load shows that load before it is saved again', async () => {
-  const staleBin = createBin({ currentBu: 1000 })
-  const change = createSetStockChange('entry-1', staleBin, { ...staleBin, currentBu: 950 })
-  const recentEntries = [createLoad({ bushels: 500, resultingBu: 1500 })]
-  const snapshot = createSnapshot({ bins: [createBin({ currentBu: 1500 })], recentEntries })
-  await openFailedList(change, 'stockChanged', { snapshots: [snapshot] })
+test('an edited load does not become the last load', async () => {
+  await openFailedList(createLoadChange({ occurredAt: '2026-09-01T12:00:00Z' }), 'overCapacity')
+
+  await pressButton('Edit')
+  await pressButton('Save load')
+
+  expect(usePreferencesStore.getState().lastSavedLoadId).toBeUndefined()
+})
+
+test('an edited move keeps its grain', async () => {
+  const snapshots = [createSnapshot({ bins: createBins({ currentBu: 1000 }, {}) })]
+  await openFailedList(createTransferChange({ grainType: 'corn' }), 'grainMismatch', { snapshots })
+
+  await pressButton('Edit')
+
+  expect(screen.getByRole('button', { name: 'Save move' })).toBeDisabled()
+})
+
+test('an amount reopens with its figure while the bin is unchanged', async () => {
+  await openFailedList(SET_AMOUNT, 'roleForbidden', {
+    snapshots: [createSnapshot({ bins: [KNOWN_BIN] })],
+  })
+
+  await pressButton('Edit')
+
+  expect(screen.getByLabelText('Amount in the bin')).toHaveDisplayValue('950')
+})
+
+test('an amount that missed a load shows that load', async () => {
+  await openStaleAmount()
 
   await pressButton('Edit')
 
   expect(screen.getByText('+500.0 bu')).toBeOnTheScreen()
+})
+
+test('an amount that missed a load must be entered again', async () => {
+  await openStaleAmount()
+
+  await pressButton('Edit')
+
+  expect(screen.getByLabelText('Amount in the bin')).toHaveDisplayValue('')
+})
+
+test('a failed correction shows its figures', async () => {
+  const change = createCorrectionChange(createLoad(), { bushels: 1234, ticketNo: '20417' })
+
+  await openFailedList(change, 'loadVoided')
+
+  expect(screen.getByText(/Change to 1,234 bu · Ticket 20417$/)).toBeOnTheScreen()
 })
 
 test('a load that may already be counted is answered in the list', async () => {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native'
 
+import { createBins } from '@/testing/factories'
 import { openBinAction } from '@/testing/farmScreens'
-import { fillField, pressButton } from '@/testing/renderApp'
+import { fillField, pressButton, receiveSnapshot } from '@/testing/renderApp'
 import { getQueuedMutations } from '@/testing/session'
 
 const WET_CORN_BIN = { currentBu: 1785.7, grainType: 'corn', moisturePct: 20 }
@@ -68,4 +69,13 @@ test("once the source counts a move, the destination's amount cannot be fixed fr
   await pressButton('Yes, only log it')
 
   expect(screen.getByRole('button', { name: /^Fix/ })).toHaveTextContent('Fix capacity')
+})
+
+test('a move dated now follows an amount that was set while it was typed', async () => {
+  await enterWholeBinMove()
+  const destination = { lastSetStockAt: new Date().toISOString() }
+
+  await receiveSnapshot({ bins: createBins(WET_CORN_BIN, destination) })
+
+  expect(screen.getByRole('button', { name: 'Save move' })).toBeEnabled()
 })

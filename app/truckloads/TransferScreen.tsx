@@ -40,8 +40,9 @@ export function TransferScreen({ route }: ScreenProps<'Transfer'>): ReactNode {
 
   function createChanges({ isIncludedInAdjustment, ...fields }: TransferFields): Change[] {
     // A move that is already counted took what the source held before its amount was set.
-    const grainType = isIncludedInAdjustment ? null : source.grainType
-    const body = { ...ids, ...fields, grainType }
+    const grainType = isIncludedInAdjustment ? null : (failedBody?.grainType ?? source.grainType)
+    const occurredAt = fields.occurredAt ?? new Date().toISOString()
+    const body = { ...ids, ...fields, grainType, occurredAt }
     return [
       addInclusionAnswer({ type: 'createTransfer', binId, body }, isIncludedInAdjustment, bins),
     ]

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native'
 
-import { createLoad } from '@/testing/factories'
+import { createBins, createLoad } from '@/testing/factories'
 import { openBinDetail, openLoadForm, openLoadLog } from '@/testing/farmScreens'
-import { fillField, pressButton, pressControl } from '@/testing/renderApp'
+import { fillField, pressButton, pressControl, receiveSnapshot } from '@/testing/renderApp'
 import { getQueuedMutations } from '@/testing/session'
 
 const COUNT_TIME = '2026-09-02T12:00:00Z'
@@ -105,6 +105,18 @@ test('a "No" is sent with the time of the count that it answers', async () => {
   await pressButton('Save load')
 
   expect(getQueuedMutations()).toMatchObject([{ body: { answeredSetStockTimes: [COUNT_TIME] } }])
+})
+
+test("another member's new count is asked about again", async () => {
+  await enterLoadBeforeCount()
+  await pressButton('No, count it now')
+
+  await receiveSnapshot({
+    bins: createBins({ currentBu: 2800, lastSetStockAt: new Date().toISOString() }),
+    recentEntries: [createLoad({ kind: 'setStock', loggedBy: 'user-2' })],
+  })
+
+  expect(screen.getByText('Was this already counted?')).toBeOnTheScreen()
 })
 
 test('the answer about a later count can be changed', async () => {

@@ -11,8 +11,7 @@ import type { FailedItem } from '@/domain/queue'
 import { useCachedFarm } from '@/hooks/useCachedFarms'
 import { useNow } from '@/hooks/useNow'
 import { describeRejection } from '@/utils/describeError'
-import { describeTicket } from '@/utils/describeLoad'
-import { describeFailure, describeMutation } from '@/utils/describeMutation'
+import { describeFailure, describeMutation, describeMutationValues } from '@/utils/describeMutation'
 import { formatDayAndTime } from '@/utils/formatDate'
 import { formatCount, joinDetails } from '@/utils/formatText'
 
@@ -24,9 +23,11 @@ export function FailedItemCard({ item }: { item: FailedItem }): ReactNode {
   const state = useCachedFarm(mutation.farmId)
   const now = useNow()
   const summary = describeMutation(mutation, state?.bins ?? [])
-  const load = mutation.type === 'createLoad' ? mutation.body : undefined
-  const time = formatDayAndTime(load?.occurredAt ?? mutation.createdAt, now)
-  const detailLines = [joinDetails([state?.farm.name, time]), load && describeTicket(load)]
+  const time = mutation.type === 'createLoad' ? mutation.body.occurredAt : mutation.createdAt
+  const detailLines = [
+    joinDetails([state?.farm.name, formatDayAndTime(time, now)]),
+    describeMutationValues(mutation),
+  ]
   const cause = describeRejection(rejection)
   const isCauseInTitle = rejection.reason === 'stockChanged'
 

@@ -50,6 +50,7 @@ export function createBin(state: FarmState, mutation: MutationOf<'createBin'>): 
     yardId: mutation.yardId,
     testWeightLbPerBu: DEFAULT_TEST_WEIGHT,
     notes: '',
+    lastSetStockIndex: 0,
     lastSetStockAt: null,
     lastSetStockClientTime: null,
   })

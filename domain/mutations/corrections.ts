@@ -100,12 +100,14 @@ function mergeCorrection(
     : load
   const fields = { ...load, ...body, grossLb, tareLb, netLb, grossKg, tareKg, netKg }
   const keepsTime = Date.parse(fields.occurredAt) === Date.parse(load.occurredAt)
+  const keepsEffect = keepsTime || load.ledgerIndex < bin.lastSetStockIndex
   return {
     ...fields,
     ...normalizeTicketText(fields),
     bushels: calculateBushels({ ...fields, bushels }),
-    affectsStock:
-      load.affectsStock && (keepsTime || resolveAffectsStock(bin, fields.occurredAt, body)),
+    affectsStock: keepsEffect
+      ? load.affectsStock
+      : resolveAffectsStock(bin, fields.occurredAt, body),
   }
 }
 

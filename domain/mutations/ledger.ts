@@ -11,6 +11,7 @@ import { setBinStock } from './bins'
 import {
   createPendingEntry,
   createPendingLoad,
+  getNextLedgerIndex,
   linkTransferLoad,
   prependEntry,
   updateEntries,
@@ -122,7 +123,12 @@ export function createAdjustment(
   }
 
   const adjustedBin = replacesAmount
-    ? { ...bin, lastSetStockAt: occurredAt, lastSetStockClientTime: occurredAt }
+    ? {
+        ...bin,
+        lastSetStockIndex: getNextLedgerIndex(state.recentEntries),
+        lastSetStockAt: occurredAt,
+        lastSetStockClientTime: occurredAt,
+      }
     : bin
   const earlierEntries = updateEntries(
     state.recentEntries,

@@ -5,7 +5,7 @@ import { createSetMoistureChange, createSetStockChange } from '@/domain/adjustme
 import { roundHalfUp } from '@/domain/decimal'
 import { STOCK_BUSHELS_RANGE } from '@/domain/limits'
 import type { Change } from '@/domain/mutations/types'
-import type { Stock } from '@/domain/stock'
+import { hasExpectedStock, type AdjustmentCreate, type Stock } from '@/domain/stock'
 import type { Bin } from '@/domain/types'
 import { formatFieldValue } from '@/utils/formatNumber'
 
@@ -25,29 +25,25 @@ function roundMoisture({ moisturePct = null }: Partial<Stock>): number | null {
   return moisturePct && roundHalfUp(moisturePct, 1)
 }
 
-/** An empty bin starts with an empty field, unless the user had typed its 0. */
+/** The book, with a failed adjustment's values unless the bin has changed since it was made. */
 export function createAmountValues(
-  stock: Partial<Stock>,
-  wasTyped: boolean,
+  bin: Bin,
+  failedAdjustment: AdjustmentCreate | undefined,
 ): z.input<typeof amountSchema> {
+  const isStale = failedAdjustment !== undefined && !hasExpectedStock(bin, failedAdjustment)
+  const stock = isStale ? bin : { ...bin, ...failedAdjustment }
+  const hasAmount = failedAdjustment?.kind === 'setStock' ? !isStale : bin.currentBu > 0
   return {
-    currentBu: stock.currentBu || wasTyped ? formatFieldValue(stock.currentBu) : '',
+    currentBu: hasAmount ? formatFieldValue(stock.currentBu) : '',
     grainType: stock.grainType ?? '',
     moisturePct: formatFieldValue(roundMoisture(stock)),
   }
 }
 
-/** `knownStock` is the book as the user saw it. Other members can have changed `bin` since. */
-export function createAmountChange(id: string, bin: Bin, knownStock: Stock, stock: Stock): Change {
-  const isSameGrain = stock.grainType === bin.grainType
-  const keepsAmount = isSameGrain && stock.currentBu === knownStock.currentBu
-  const keepsMoisture = isSameGrain && stock.moisturePct === roundMoisture(knownStock)
-  const restoresAmount = keepsMoisture && stock.currentBu !== bin.currentBu
-  const moisturePct = keepsMoisture ? bin.moisturePct : stock.moisturePct
-
+export function createAmountChange(id: string, bin: Bin, stock: Stock): Change {
+  const moisturePct = stock.moisturePct === roundMoisture(bin) ? bin.moisturePct : stock.moisturePct
   // A moisture test alone is not a count of the bin, so earlier loads stay part of its amount.
-  if (keepsAmount && !restoresAmount && moisturePct !== null) {
-    return createSetMoistureChange(id, bin, moisturePct)
-  }
+  const keepsAmount = stock.currentBu === bin.currentBu && stock.grainType === bin.grainType
+  if (keepsAmount && moisturePct !== null) return createSetMoistureChange(id, bin, moisturePct)
   return createSetStockChange(id, bin, { ...stock, moisturePct })
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 
 import { TextButton } from '@/components/ui/TextButton'
 import type { Rejection } from '@/domain/rejection'
+import { useOtherMemberSetStock } from '@/hooks/useOtherMemberSetStock'
 
 import { BlockNotice } from './BlockNotice'
 
@@ -23,6 +24,8 @@ export function BlockSection({
   children,
 }: Props): ReactNode {
   const { occurredAt, isIncludedInAdjustment } = values
+  // The answer was about an earlier amount.
+  useOtherMemberSetStock(() => onAnswerIncluded(null))
 
   return (
     <>

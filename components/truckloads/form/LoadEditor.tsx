@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card'
 import { sumDecimals } from '@/domain/decimal'
 import type { LoadDraft, LoadIds } from '@/domain/loadChanges'
 import type { Change } from '@/domain/mutations/types'
+import type { Truckload } from '@/domain/types'
 import { useChangePreview } from '@/hooks/useChangePreview'
 import { useFarm } from '@/hooks/useFarm'
 import { useFormSave } from '@/hooks/useFormSave'
@@ -24,6 +25,16 @@ import type { LoadFormValues } from './loadFormValues'
 import { LoadOutcome } from './LoadOutcome'
 import { OptionalFields } from './OptionalFields'
 import { TargetFields } from './TargetFields'
+
+/** Records what the next load and Repeat start from. `loads` has two parts after a split. */
+function rememberLoad(loads: Truckload[], { amount }: LoadDraft): void {
+  const [load, overflowLoad] = loads
+  const bushels = sumDecimals(loads.map((part) => part.bushels))
+  updatePreferences({
+    lastSavedLoadId: (overflowLoad ?? load)?.id,
+    ...(overflowLoad && { lastSplit: { ...amount, bushels, id: overflowLoad.id } }),
+  })
+}
 
 type Props = {
   title: string
@@ -60,11 +71,7 @@ export function LoadEditor({
 
   const submission = useFormSave(form, async (savedDraft) => {
     await submitChanges(farm.id, createChanges(savedDraft), failedMutationId)
-    if (!isCorrection) updatePreferences({ lastSavedLoadId: loads.at(-1)?.id })
-    if (loads.length > 1) {
-      const bushels = sumDecimals(loads.map((load) => load.bushels))
-      updatePreferences({ lastSplit: { ...savedDraft.amount, bushels, id: ids.overflowLoadId } })
-    }
+    if (!isCorrection && !failedMutationId) rememberLoad(loads, savedDraft)
     showToast('success', isCorrection ? 'Load corrected' : 'Load saved', summarizeLoads(loads))
   })
 

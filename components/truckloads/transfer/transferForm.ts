@@ -10,10 +10,8 @@ export const transferSchema = z.object({
   destinationBinId: binIdSchema,
   bushels: createNumberSchema(LOAD_BUSHELS_RANGE),
   targetMoisturePct: moistureSchema,
-  occurredAt: z
-    .string()
-    .nullable()
-    .transform((time) => time ?? new Date().toISOString()),
+  /** Null stands for the moment of saving. */
+  occurredAt: z.string().nullable(),
   isIncludedInAdjustment: z.boolean().nullable(),
 })
 

@@ -34,6 +34,7 @@ test('an amount that is set while a load arrives', async ({ page, context, tour 
   await tour.captureScreen('04-failed-amount', 'Discard')
   await tour.tapButtons('Edit')
   await tour.captureScreen('05-amount-changed', 'The book went from')
+  await tour.fillFields({ 'Amount in the bin': '4700' })
   await tour.tapButtons('Save amount')
   await tour.captureScreen('06-nothing-to-send', 'Nothing left to send')
 })

@@ -40,6 +40,9 @@ class BinUpdate(RequestModel):
     cone_height: Dimension | None = None
     rated_capacity_bu: RatedCapacity | None = None
     test_weight_lb_per_bu: TestWeight | MISSING = MISSING
+    expected_grain_type: Name | None = Field(
+        default=None, description="The grain that testWeightLbPerBu was entered for."
+    )
     notes: Note | MISSING = MISSING
 
 
@@ -65,6 +68,7 @@ class Bin(ResponseModel):
     updated_at: datetime
     updated_by: UUID | None
     updated_by_name: str | None
+    last_set_stock_index: int
     last_set_stock_at: datetime | None
     last_set_stock_client_time: datetime | None = Field(
         description="lastSetStockAt as the client sent it, before a future time was clamped."

@@ -17,6 +17,7 @@ from binstead.database import db
 from binstead.errors import ApiError, InvalidFieldError
 from binstead.farms.access import Actor
 from binstead.farms.resources import assign_fields, check_id_unused, check_limit, get_resource
+from binstead.grain_types.service import has_expected_grain
 from binstead.ledger.stock import check_capacity
 from binstead.statements import execute_statement
 from binstead.yards.models import ElementKind, LayoutElementRecord
@@ -54,8 +55,13 @@ def create_bin(actor: Actor, yard_id: UUID, request: BinCreate) -> Bin:
 
 def update_bin(actor: Actor, bin_id: UUID, request: BinUpdate) -> Bin:
     bin_record = get_resource(BinRecord, actor.farm_id, bin_id)
+    if not has_expected_grain(bin_record, request.expected_grain_type):
+        grain_type = bin_record.grain_type
+        message = f"expectedGrainType {request.expected_grain_type!r} differs from {grain_type!r}"
+        raise ApiError("grainMismatch", message, bin_id=bin_id, bin_grain_type=grain_type)
     element = db.session.scalars(select(LayoutElementRecord).filter_by(bin_id=bin_id)).one()
-    assign_fields(bin_record, request.model_dump(exclude_unset=True))
+    changes = request.model_dump(exclude_unset=True, exclude={"expected_grain_type"})
+    assign_fields(bin_record, changes)
     _apply_setup(bin_record, element)
     check_capacity(bin_record.stock, bin_record.capacity_bu, bin_id)
     mark_bin_updated(bin_record, actor)

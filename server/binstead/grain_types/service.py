@@ -36,6 +36,12 @@ def normalize_grain_name(name: str) -> str:
     return unicodedata.normalize("NFC", name).casefold()
 
 
+def has_expected_grain(bin_record: BinRecord, expected_name: str | None) -> bool:
+    """A request without expectedGrainType accepts any grain."""
+    grain_name = normalize_grain_name(bin_record.grain_type or "")
+    return expected_name is None or normalize_grain_name(expected_name) == grain_name
+
+
 def list_grain_types(farm_id: UUID) -> GrainTypeList:
     return GrainTypeList.model_validate(fetch_dicts(SELECT_FARM_GRAIN_TYPES, farm_id=farm_id))
 

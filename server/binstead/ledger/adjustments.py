@@ -8,6 +8,7 @@ from uuid import UUID
 from binstead.bins.models import BinRecord
 from binstead.errors import ApiError, InvalidFieldError
 from binstead.farms.access import Actor
+from binstead.grain_types.service import has_expected_grain
 from binstead.ledger.models import LedgerEntryRecord
 from binstead.ledger.queries import fetch_entry
 from binstead.ledger.schemas import Adjustment, InclusionAnswer, SetMoistureCreate, SetStockCreate
@@ -64,13 +65,11 @@ def _resolve_set_stock(
     if request.current_bu > 0 and request.grain_type is None:
         raise InvalidFieldError("grain_type", "is required when currentBu is above 0")
     bin_record, grain_type = resolve_entry_target(actor, bin_id, request.id, request.grain_type)
-    current_bu = bin_record.current_bu
-    if request.expected_current_bu != current_bu:
-        message = f"expectedCurrentBu is {request.expected_current_bu}, but bin has {current_bu}"
-        raise ApiError("stockChanged", message, bin_id=bin_id, current_bu=current_bu)
+    _check_expected_stock(bin_record, request)
     if request.current_bu == 0:
         return bin_record, EMPTY_STOCK
-    return bin_record, Stock(request.current_bu, grain_type, request.moisture_pct)
+    moisture_pct = bin_record.moisture_pct if request.keeps_moisture else request.moisture_pct
+    return bin_record, Stock(request.current_bu, grain_type, moisture_pct)
 
 
 def _resolve_set_moisture(
@@ -79,4 +78,19 @@ def _resolve_set_moisture(
     bin_record, _ = resolve_entry_target(actor, bin_id, request.id)
     if bin_record.current_bu == 0:
         raise ApiError("binEmpty", "an empty bin has no moisture to set", bin_id=bin_id)
+    _check_expected_stock(bin_record, request)
     return bin_record, Stock(Decimal(0), None, request.moisture_pct)
+
+
+def _check_expected_stock(
+    bin_record: BinRecord, request: SetStockCreate | SetMoistureCreate
+) -> None:
+    expected_bu, expected_grain = request.expected_current_bu, request.expected_grain_type
+    current_bu = bin_record.current_bu
+    if expected_bu not in (None, current_bu):
+        message = f"expectedCurrentBu is {expected_bu}, but bin has {current_bu}"
+    elif not has_expected_grain(bin_record, expected_grain):
+        message = f"expectedGrainType is {expected_grain!r}, but bin has {bin_record.grain_type!r}"
+    else:
+        return
+    raise ApiError("stockChanged", message, bin_id=bin_record.id, current_bu=current_bu)

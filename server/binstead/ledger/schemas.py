@@ -18,15 +18,19 @@ class SetStockCreate(RequestModel):
     id: UUID
     kind: Literal["setStock"]
     expected_current_bu: Quantity
+    expected_grain_type: Name | None = None
     current_bu: Quantity
     grain_type: Name | None = None
     moisture_pct: MoisturePct | None = None
+    keeps_moisture: bool = Field(default=False, description="Use the bin's, not moisturePct.")
     occurred_at: OccurredAt
 
 
 class SetMoistureCreate(RequestModel):
     id: UUID
     kind: Literal["setMoisture"]
+    expected_current_bu: Quantity | None = None
+    expected_grain_type: Name | None = None
     moisture_pct: MoisturePct
     occurred_at: OccurredAt
 

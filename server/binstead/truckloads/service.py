@@ -57,7 +57,7 @@ def create_truckload(actor: Actor, bin_id: UUID, request: TruckloadCreate) -> Tr
 
 def void_truckload(actor: Actor, load_id: UUID, request: TruckloadVoid) -> Truckload:
     """Void a load, or both loads of its transfer."""
-    load = _get_load(actor.farm_id, load_id)
+    load = _get_active_load(actor.farm_id, load_id)
     _void_load(actor, load, request.void_reason)
     if load.transfer_id is not None:
         counterpart = db.session.scalars(
@@ -70,7 +70,7 @@ def void_truckload(actor: Actor, load_id: UUID, request: TruckloadVoid) -> Truck
 def correct_truckload(actor: Actor, load_id: UUID, request: TruckloadCorrection) -> Truckload:
     """Void a load and put its replacement at the same ledger index."""
     check_id_unused(LedgerEntryRecord, request.id)
-    original = _get_load(actor.farm_id, load_id)
+    original = _get_active_load(actor.farm_id, load_id)
     if original.transfer_id is not None:
         raise ApiError("transferNotCorrectable", f"load {load_id} is part of a transfer")
 
@@ -87,14 +87,19 @@ def _get_load(farm_id: UUID, load_id: UUID) -> LedgerEntryRecord:
     return entry
 
 
-def _void_load(actor: Actor, load: LedgerEntryRecord, void_reason: str) -> None:
+def _get_active_load(farm_id: UUID, load_id: UUID) -> LedgerEntryRecord:
+    load = _get_load(farm_id, load_id)
     if load.status == "voided":
         raise ApiError(
             "loadVoided",
-            f"load {load.id} is already voided",
+            f"load {load_id} is already voided",
             bin_id=load.bin_id,
             conflicting_load_id=load.replaced_by_id,
         )
+    return load
+
+
+def _void_load(actor: Actor, load: LedgerEntryRecord, void_reason: str) -> None:
     bin_record = get_resource(BinRecord, actor.farm_id, load.bin_id)
     load.status = "voided"
     load.void_reason = void_reason
@@ -122,11 +127,10 @@ def _build_replacement(
 def _resolve_replacement_inclusion(
     original: LedgerEntryRecord, request: TruckloadCorrection
 ) -> bool:
-    """A new time can date a load that affects the stock before the bin's latest setStock."""
-    occurred_at = request.occurred_at
-    if occurred_at is MISSING or occurred_at == original.occurred_at:
-        return original.is_included_in_adjustment
-    if not fetch_entry(Truckload, original.id).affects_stock:
-        return original.is_included_in_adjustment
+    """A new time can put a load on the other side of the bin's latest setStock."""
     bin_record = get_resource(BinRecord, original.farm_id, original.bin_id)
+    is_overridden = original.ledger_index < bin_record.last_set_stock_index
+    occurred_at = request.occurred_at
+    if is_overridden or occurred_at is MISSING or occurred_at == original.occurred_at:
+        return original.is_included_in_adjustment
     return resolve_adjustment_inclusion(bin_record, occurred_at, request)
