@@ -32,7 +32,6 @@ def send_code(email: str, client_address: str) -> None:
     _get_code_limit(email).record_hit()
 
     code = f"{secrets.randbelow(1_000_000):06}"
-    _store_code(email, code)
     get_mailer().send_message(
         MailMessage(
             recipient=email,
@@ -44,6 +43,8 @@ def send_code(email: str, client_address: str) -> None:
             ),
         )
     )
+    # Stored last, so that a resend during a mail outage leaves the delivered code valid.
+    _store_code(email, code)
 
 
 def verify_code(email: str, code: str, client_address: str) -> Session:

@@ -109,6 +109,15 @@ def test_mail_outage_is_reported(request_code, mailer):
     assert get_error(response) == (503, "mailUnavailable")
 
 
+def test_failed_resend_keeps_the_delivered_code(request_code, verify_code, mailer):
+    request_code()
+    mailer.is_available = False
+
+    request_code()
+
+    assert verify_code().status_code == 200
+
+
 def test_retry_after_a_mail_outage_signs_in(request_code, verify_code, mailer):
     mailer.is_available = False
     request_code()
