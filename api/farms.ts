@@ -4,7 +4,7 @@ import { apiClient } from './client'
 
 export type TaggedSnapshot = Snapshot & { etag: string }
 
-export async function fetchFarmSummaries(signal: AbortSignal): Promise<Schemas['FarmSummary'][]> {
+export async function fetchFarmSummaries(signal?: AbortSignal): Promise<Schemas['FarmSummary'][]> {
   const response = await apiClient.get<Schemas['FarmSummary'][]>('/farms', { signal })
   return response.data
 }
@@ -23,8 +23,9 @@ export async function fetchSnapshot(
   return response.status === 304 ? null : { ...response.data, etag: String(response.headers.etag) }
 }
 
-export async function createFarm(body: Schemas['FarmCreate']): Promise<void> {
-  await apiClient.post('/farms', body)
+export async function createFarm(body: Schemas['FarmCreate']): Promise<Schemas['Farm']> {
+  const response = await apiClient.post<Schemas['Farm']>('/farms', body)
+  return response.data
 }
 
 export async function deleteFarm(farmId: string): Promise<void> {

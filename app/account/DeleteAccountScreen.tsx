@@ -2,6 +2,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactNode } from 'react'
 
+import { fetchFarmSummaries } from '@/api/farms'
 import { OwnedFarmList } from '@/components/account/OwnedFarmList'
 import { FormScreen } from '@/components/form/FormScreen'
 import { Button } from '@/components/ui/Button'
@@ -32,7 +33,10 @@ export function DeleteAccountScreen(): ReactNode {
   const unsentWork = useUnsentWork()
 
   async function confirmDeletion(): Promise<void> {
-    const farmNames = ownedFarms.map(({ farm }) => farm.name)
+    // The cache can lack a farm that the deletion erases.
+    const farmNames = (await fetchFarmSummaries())
+      .filter((farm) => farm.permissions.role === 'owner')
+      .map((farm) => farm.name)
     const isConfirmed = await confirmAction({
       title: 'Delete your account?',
       message: describeDeletion(farmNames, unsentWork),

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
 import { getUserKey, readJson } from '@/store/storage'
-import { createPermissions, createSnapshot, createUser, USER_ID } from '@/testing/factories'
+import { createPermissions, createUser, USER_ID } from '@/testing/factories'
 import { createReply, mockApi } from '@/testing/mockApi'
 import { createUnsentQueue } from '@/testing/queues'
 import { fillField, pressButton, pressControl, renderApp } from '@/testing/renderApp'
@@ -65,12 +65,13 @@ test('signing out keeps unsent work for its user', async () => {
   expect(await readJson(getUserKey(USER_ID, 'queue'))).toMatchObject(queue)
 })
 
-test('the deletion confirmation names only the owned farms', async () => {
-  const sharedFarm = createSnapshot({
-    farm: { id: 'farm-2', name: 'River Quarter' },
-    permissions: createPermissions({ role: 'editor' }),
-  })
-  await openAccount({ snapshots: [createSnapshot(), sharedFarm] })
+test('the deletion confirmation names the owned farms, downloaded or not', async () => {
+  const farms = [
+    { name: 'North Place', permissions: createPermissions() },
+    { name: 'River Quarter', permissions: createPermissions({ role: 'editor' }) },
+  ]
+  mockApi.onGet('/farms').reply(() => createReply(farms))
+  await openAccount({ snapshots: [] })
 
   await pressButton('Delete account')
   await pressButton('Delete my account')
@@ -91,7 +92,6 @@ test('a deletion without a connection keeps the user signed in', async () => {
   await pressButton('Delete account')
 
   await pressButton('Delete my account')
-  await pressButton('Delete forever')
 
   expect(screen.getByText('No connection')).toBeOnTheScreen()
   expect(screen.getByRole('button', { name: 'Delete my account' })).toBeEnabled()
