@@ -61,3 +61,11 @@ test('a read-only farm offers an editor no subscription', async () => {
   expect(screen.getByText('This farm is read-only')).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull()
 })
+
+test("a read-only farm's paywall warns an editor that paying logs no load", async () => {
+  await renderReadOnlyFarm('editor')
+
+  await pressButton('Truckloads')
+
+  expect(screen.getByText(/Your own plan can't log loads on it/)).toBeOnTheScreen()
+})
