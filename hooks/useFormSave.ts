@@ -24,7 +24,7 @@ export function useFormSave<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   save: (values: Output) => Promise<unknown>,
   { onSaved }: Options = {},
-): FormSubmission {
+): FormSubmission & { leaveForm: () => void } {
   const navigation = useNavigation()
   const { isDirty } = useFormState({ control: form.control })
   const setIsFarmFrozen = useContext(FarmFreezeContext)
@@ -33,6 +33,13 @@ export function useFormSave<Input extends FieldValues, Output>(
   usePreventRemove(isDirty, async ({ data }) => {
     if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action)
   })
+
+  /** Leaves without asking about unsaved input. */
+  function leaveForm(): void {
+    isSaved.current = true
+    if (onSaved) onSaved()
+    else navigation.goBack()
+  }
 
   function handleError(error: unknown): void {
     setIsFarmFrozen?.(false)
@@ -46,15 +53,17 @@ export function useFormSave<Input extends FieldValues, Output>(
       // Otherwise the closing form would preview its change on top of the saved one.
       setIsFarmFrozen?.(true)
       await save(values)
-      isSaved.current = true
       playSaveHaptic()
-      if (onSaved) onSaved()
-      else navigation.goBack()
+      leaveForm()
     },
     { onError: handleError },
   )
 
-  return { submitForm: () => void form.handleSubmit(saveOnce.run)(), isSaving: saveOnce.isRunning }
+  return {
+    submitForm: () => void form.handleSubmit(saveOnce.run)(),
+    isSaving: saveOnce.isRunning,
+    leaveForm,
+  }
 }
 
 function confirmDiscard(): Promise<boolean> {

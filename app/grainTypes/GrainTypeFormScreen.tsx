@@ -74,7 +74,9 @@ export function GrainTypeFormScreen({ route }: ScreenProps<'GrainTypeForm'>): Re
           hint="Bins wetter than this are marked above dry. For long storage, grain may need to be drier."
         />
       </Card>
-      {grainType && !grainType.isBuiltIn && <DeleteGrainTypeButton grainType={grainType} />}
+      {grainType && !grainType.isBuiltIn && (
+        <DeleteGrainTypeButton grainType={grainType} onDeleted={submission.leaveForm} />
+      )}
     </FormScreen>
   )
 }

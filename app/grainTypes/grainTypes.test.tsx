@@ -70,6 +70,17 @@ test('an unused custom grain can be deleted', async () => {
   expect(screen.queryByRole('button', { name: /^Rye/ })).toBeNull()
 })
 
+test('deleting an edited grain asks nothing about the edit', async () => {
+  await openGrainTypes()
+  await pressButton(/^Rye/)
+  await fillField('Test weight', '55')
+
+  await pressButton('Delete grain')
+  await pressButton('Delete it')
+
+  expect(screen.getByRole('button', { name: 'Add a grain' })).toBeOnTheScreen()
+})
+
 test('a grain that a bin holds cannot be deleted', async () => {
   await openGrainTypes([{ currentBu: 100, grainType: 'rye' }])
 

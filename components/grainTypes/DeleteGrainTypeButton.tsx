@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactNode } from 'react'
 
@@ -10,8 +9,9 @@ import { submitChanges } from '@/store/changes'
 import { confirmAction } from '@/store/useDialogStore'
 import { showErrorToast } from '@/utils/toast'
 
-export function DeleteGrainTypeButton({ grainType }: { grainType: GrainType }): ReactNode {
-  const navigation = useNavigation()
+type Props = { grainType: GrainType; onDeleted: () => void }
+
+export function DeleteGrainTypeButton({ grainType, onDeleted }: Props): ReactNode {
   const { farm } = useFarm()
 
   async function deleteGrainType(): Promise<void> {
@@ -23,7 +23,7 @@ export function DeleteGrainTypeButton({ grainType }: { grainType: GrainType }): 
     })
     if (!isConfirmed) return
     await submitChanges(farm.id, [{ type: 'deleteGrainType', grainTypeId: grainType.id }])
-    navigation.goBack()
+    onDeleted()
   }
 
   const deletion = useAction(deleteGrainType, { onError: showErrorToast })
