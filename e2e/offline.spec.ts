@@ -3,13 +3,23 @@ import { expect } from '@playwright/test'
 import {
   addBin,
   addMember,
+  createAccount,
   createFarm,
   createFarmWithBin,
   fetchSnapshot,
   logLoad,
   setStock,
 } from './support/api'
-import { blockApi, getButton, getField, getText, openFarm } from './support/app'
+import {
+  blockApi,
+  dropNextResponse,
+  getButton,
+  getByRole,
+  getField,
+  getText,
+  openApp,
+  openFarm,
+} from './support/app'
 import { getRow, openFirstBin, saveNewLoad } from './support/farmScreens'
 import { test } from './support/fixtures'
 import { expectSavedElements, openLayout } from './support/layout'
@@ -139,4 +149,19 @@ test('a load outlives the discarded setup of its bin', async ({ page, context })
   await getButton(page, 'Save load').tap()
 
   await expect.poll(() => fetchAmounts(farm)).toEqual({ 'Bin 1': 900 })
+})
+
+test('a farm whose creation was not confirmed takes the retyped name', async ({ page }) => {
+  await openApp(page, await createAccount())
+  await getButton(page, 'Create a farm').tap()
+  await getField(page, 'Farm name').fill('Nroth')
+  await dropNextResponse(page, 'POST', '**/farms')
+  const failedRequest = page.waitForEvent('requestfailed', (request) => request.method() === 'POST')
+  await getButton(page, 'Save farm').tap()
+  await failedRequest
+
+  await getField(page, 'Farm name').fill('North Place')
+  await getButton(page, 'Save farm').tap()
+
+  await expect(getByRole(page, 'heading', 'North Place')).toBeVisible()
 })

@@ -6,6 +6,7 @@ import { BinGroupDrawing } from '@/components/drawings/BinGroupDrawing'
 import { NameForm } from '@/components/form/NameForm'
 import { HeroCard } from '@/components/ui/HeroCard'
 import { useFarmNavigation } from '@/hooks/useFarmNavigation'
+import { submitChanges } from '@/store/changes'
 import { syncAccount } from '@/store/sync/runner'
 
 export function NewFarmScreen(): ReactNode {
@@ -14,8 +15,10 @@ export function NewFarmScreen(): ReactNode {
   const [farmId] = useState(randomUUID)
 
   async function saveFarm(name: string): Promise<void> {
-    await createFarm({ id: farmId, name })
+    const farm = await createFarm({ id: farmId, name })
     await syncAccount()
+    // The name can have been edited since the attempt that created the farm.
+    if (farm.name !== name) await submitChanges(farmId, [{ type: 'updateFarm', body: { name } }])
   }
 
   return (

@@ -70,3 +70,14 @@ export async function blockApi(page) {
 export async function unblockApi(page) {
   await page.unroute(`${API_URL}/**`)
 }
+
+/** The server handles the next such request, but the app gets no response. */
+export async function dropNextResponse(page, method, urlPattern) {
+  let hasDropped = false
+  await page.route(urlPattern, async (route) => {
+    if (hasDropped || route.request().method() !== method) return route.fallback()
+    hasDropped = true
+    await route.fetch()
+    await route.abort()
+  })
+}
