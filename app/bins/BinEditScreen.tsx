@@ -19,7 +19,7 @@ export function BinEditScreen({ route }: ScreenProps<'BinEdit'>): ReactNode {
       title={isFixingCapacity ? 'Fix capacity' : 'Edit bin'}
       subtitle={initialBin.name}
       defaultValues={createBinSetupValues(initialBin)}
-      currentBu={bin.currentBu}
+      bin={bin}
       isFixingCapacity={isFixingCapacity}
       save={(setup) => submitChanges(farmId, createBinEditChanges(state, initialBin, setup))}
     />

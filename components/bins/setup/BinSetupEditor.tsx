@@ -6,20 +6,20 @@ import { FieldMessage } from '@/components/form/FieldMessage'
 import { FooterSummary } from '@/components/form/FooterSummary'
 import { FormScreen } from '@/components/form/FormScreen'
 import { NumberField } from '@/components/form/NumberField'
-import { TextField } from '@/components/form/TextField'
 import { Card } from '@/components/ui/Card'
 import { SegmentedControl, type Segment } from '@/components/ui/SegmentedControl'
 import { TextButton } from '@/components/ui/TextButton'
 import type { BinSetup } from '@/domain/binSetup'
-import type { BinShape, LengthUnit } from '@/domain/types'
+import type { Bin, BinShape, LengthUnit } from '@/domain/types'
 import { useFormSave } from '@/hooks/useFormSave'
 import { useFormValues } from '@/hooks/useFormValues'
 import { SHAPE_LABELS } from '@/utils/describeBin'
 import { formatBushels } from '@/utils/formatNumber'
 import { parseNumber } from '@/utils/parseNumber'
 
+import { BinNameField } from './BinNameField'
 import {
-  changeSetupUnit,
+  convertDimensions,
   createBinSetupSchema,
   previewCapacity,
   type BinSetupValues,
@@ -38,8 +38,8 @@ type Props = {
   title: string
   subtitle?: string
   defaultValues: BinSetupValues
-  /** The bin's stock, which its capacity cannot go below. */
-  currentBu?: number
+  /** Undefined for a new bin. */
+  bin?: Bin
   isFixingCapacity?: boolean
   save: (setup: BinSetup) => Promise<void>
 }
@@ -48,7 +48,7 @@ export function BinSetupEditor({
   title,
   subtitle,
   defaultValues,
-  currentBu = 0,
+  bin,
   isFixingCapacity = false,
   save,
 }: Props): ReactNode {
@@ -57,10 +57,17 @@ export function BinSetupEditor({
   const submission = useFormSave(form, save)
   const [isRatingRequested, setIsRatingRequested] = useState(isFixingCapacity)
 
+  const currentBu = bin?.currentBu ?? 0
   const levelFullBu = previewCapacity(values)
   const ratedBu = parseNumber(values.ratedCapacityBu)
   const capacityBu = ratedBu ?? levelFullBu
   const isBelowStock = capacityBu !== undefined && capacityBu < currentBu
+
+  function changeUnit(unit: LengthUnit): void {
+    // A new bin's figures stay: they were typed before the user noticed the unit.
+    if (bin) convertDimensions(form, unit)
+    form.setValue('unit', unit, AS_USER_EDIT)
+  }
 
   return (
     <FormScreen
@@ -79,7 +86,7 @@ export function BinSetupEditor({
     >
       <CapacityHero shape={values.shape} levelFullBu={levelFullBu} ratedBu={ratedBu} />
       <Card>
-        <TextField control={form.control} name="name" label="Bin name" autoCapitalize="words" />
+        <BinNameField form={form} name={values.name} binId={bin?.id} />
         <SegmentedControl
           label="Shape"
           segments={SHAPE_SEGMENTS}
@@ -90,7 +97,7 @@ export function BinSetupEditor({
           label="Unit"
           segments={UNIT_SEGMENTS}
           value={values.unit}
-          onChange={(unit) => changeSetupUnit(form, defaultValues, unit)}
+          onChange={changeUnit}
         />
         <DimensionFields form={form} values={values} />
         {isRatingRequested || defaultValues.ratedCapacityBu !== '' ? (

@@ -1,7 +1,6 @@
 import type { UseFormReturn } from 'react-hook-form'
 import { z } from 'zod'
 
-import { AS_USER_EDIT } from '@/components/form/createResolver'
 import {
   createNumberSchema,
   createOptionalNumberSchema,
@@ -79,23 +78,11 @@ export function previewCapacity(values: BinSetupValues): number | undefined {
   ).value
 }
 
-/** Converts the dimensions that the form opened with. What the user has typed stays as it is. */
-export function changeSetupUnit(
-  form: BinSetupFormApi,
-  initialValues: BinSetupValues,
-  unit: LengthUnit,
-): void {
-  function formatInitialLength(name: Dimension, targetUnit: LengthUnit): string {
-    const length = parseNumber(initialValues[name])
-    return formatFieldValue(
-      length && convertLength(length, initialValues.unit, targetUnit).toNumber(),
-    )
-  }
-
+export function convertDimensions(form: BinSetupFormApi, unit: LengthUnit): void {
   const values = form.getValues()
-  const untouchedNames = DIMENSIONS.filter(
-    (name) => values[name] === formatInitialLength(name, values.unit),
-  )
-  for (const name of untouchedNames) form.setValue(name, formatInitialLength(name, unit))
-  form.setValue('unit', unit, AS_USER_EDIT)
+  for (const name of DIMENSIONS) {
+    const length = parseNumber(values[name])
+    if (length)
+      form.setValue(name, formatFieldValue(convertLength(length, values.unit, unit).toNumber()))
+  }
 }
