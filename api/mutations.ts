@@ -17,10 +17,13 @@ function getEndpoint(mutation: Mutation): [method: Method, url: string] {
     case 'deleteYard':
       return ['DELETE', `/yards/${mutation.yardId}`]
     case 'createElement':
-    case 'updateElement':
       return ['PUT', `/layout-elements/${mutation.elementId}`]
-    case 'deleteElement':
-      return ['DELETE', `/layout-elements/${mutation.elementId}`]
+    case 'updateElement':
+      return ['PATCH', `/layout-elements/${mutation.elementId}`]
+    case 'deleteElement': {
+      const query = mutation.keepsBin ? '?keepsBin=true' : ''
+      return ['DELETE', `/layout-elements/${mutation.elementId}${query}`]
+    }
     case 'createBin':
       return ['POST', `/yards/${mutation.yardId}/bins`]
     case 'updateBin':

@@ -1,7 +1,8 @@
 import { getChangedFields } from './changedFields'
 import { requireById } from './collections'
 import { calculateFootprint } from './footprint'
-import { createElementChange } from './layout/changes'
+import { createElementEditChange, createNewElementChange } from './layout/changes'
+import { isInsideYard } from './layout/geometry'
 import { findFreePosition, findPositionAfterResize, YardFullError } from './layout/placement'
 import type { Change } from './mutations/types'
 import type { Bin, FarmState, LayoutElement, Schemas } from './types'
@@ -15,8 +16,11 @@ function createRefitChanges(state: FarmState, element: LayoutElement, setup: Bin
   const footprint = calculateFootprint(setup)
   const yard = requireById(state.yards, element.yardId)
   const position = findPositionAfterResize(yard, state.layoutElements, element, footprint)
+  if (!isInsideYard({ ...element, ...footprint, ...position }, yard)) {
+    throw new YardFullError(`Element ${element.id} would be larger than yard ${yard.id}`)
+  }
   if (position.x === element.x && position.y === element.y) return []
-  return [createElementChange('updateElement', { ...element, ...footprint, ...position })]
+  return [createElementEditChange(element, { ...element, ...position })]
 }
 
 function createBinChange({ yardId, elementId, binId }: NewBinIds, setup: BinSetup): Change {
@@ -47,7 +51,7 @@ export function createNewBinChanges(state: FarmState, ids: NewBinIds, setup: Bin
     ...footprint,
     ...position,
   }
-  return [createElementChange('createElement', element), createBinChange(ids, setup)]
+  return [createNewElementChange(element), createBinChange(ids, setup)]
 }
 
 /** `bin` is the bin as the form opened with it. */
@@ -57,11 +61,13 @@ export function createBinEditChanges(state: FarmState, bin: Bin, setup: BinSetup
   const keepsGeometry = Object.keys(getChangedFields(bin, geometry)).length === 0
   if (keepsGeometry) return [{ type: 'updateBin', binId: bin.id, body }]
 
+  const footprint = calculateFootprint(setup)
   // A dimension means nothing without its unit and shape, so they are sent together.
   return [
     { type: 'updateBin', binId: bin.id, body: { ...body, ...geometry } },
     ...state.layoutElements
       .filter((element) => element.binId === bin.id)
+      .filter((element) => footprint.width > element.width || footprint.height > element.height)
       .flatMap((element) => createRefitChanges(state, element, setup)),
   ]
 }

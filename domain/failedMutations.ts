@@ -14,8 +14,14 @@ import {
 import type { Rejection, RejectionReason } from './rejection'
 
 const FINAL_REASONS: RejectionReason[] = ['duplicateId', 'duplicateName', 'loadVoided']
-// These need the user's answer: the same body would get the same rejection.
-const QUESTION_REASONS: RejectionReason[] = ['predatesAdjustment', 'stockChanged']
+// These need a new decision by the user, so the same request is not sent again.
+const DECISION_REASONS: RejectionReason[] = [
+  'predatesAdjustment',
+  'stockChanged',
+  'elementHasBin',
+  'binNotEmpty',
+  'yardNotEmpty',
+]
 
 /** The farm already has, or has overtaken, what the mutation would save. */
 export function isFinalFailure({ rejection }: FailedItem): boolean {
@@ -23,7 +29,7 @@ export function isFinalFailure({ rejection }: FailedItem): boolean {
 }
 
 export function canRetry({ rejection }: FailedItem): boolean {
-  return ![...FINAL_REASONS, ...QUESTION_REASONS].includes(rejection.reason)
+  return ![...FINAL_REASONS, ...DECISION_REASONS].includes(rejection.reason)
 }
 
 function marksEmptyBinEmpty(mutation: Mutation, { reason, currentBu }: Rejection): boolean {

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test'
 
 import { fetchSnapshot } from './support/api'
-import { getButton, getByRole, getText } from './support/app'
+import { dropNextResponse, getButton, getByRole, getText } from './support/app'
 import { expectSavedElements, openLayoutWithBin } from './support/layout'
 import { dragFinger, longPressUntil, offsetPoint } from './support/touch'
 
@@ -52,8 +52,7 @@ test('an offline move of a bin that another member deleted does not restore it',
 test('a move whose response is lost is sent again and saved once', async ({ page }) => {
   const { farm, center, scale } = await openLayoutWithBin(page)
   const { revision } = await fetchSnapshot(farm)
-  const dropResponse = (route) => route.fetch().then(() => route.abort())
-  await page.route('**/layout-elements/*', dropResponse, { times: 1 })
+  await dropNextResponse(page, 'PATCH', '**/layout-elements/*')
   const retryResponse = page.waitForResponse('**/layout-elements/*')
 
   await dragFinger(page, center, offsetPoint(center, 5 * scale, 0))

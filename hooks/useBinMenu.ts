@@ -32,7 +32,7 @@ export function useBinMenu(bin: Bin): () => void {
     if (!isConfirmed) return
     const changes = layoutElements
       .filter((element) => element.binId === bin.id)
-      .map((element): Change => ({ type: 'deleteElement', elementId: element.id }))
+      .map((element): Change => ({ type: 'deleteElement', elementId: element.id, name: bin.name }))
     await submitChanges(bin.farmId, changes).catch(showErrorToast)
   }
 

@@ -55,13 +55,13 @@ export function describeMutation(mutation: Mutation, bins: Bin[]): string {
     case 'updateYard':
       return 'Edit a yard'
     case 'deleteYard':
-      return 'Delete a yard'
+      return `Delete ${mutation.name}`
     case 'createElement':
       return 'Add to the yard map'
     case 'updateElement':
       return 'Change the yard map'
     case 'deleteElement':
-      return 'Delete from the yard map'
+      return `Delete ${mutation.name} from the map`
     case 'createBin':
       return `Set up ${mutation.body.name}`
     case 'updateBin':

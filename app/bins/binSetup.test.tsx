@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { createYard } from '@/testing/factories'
+import { BIN_ID, createElement, createYard } from '@/testing/factories'
 import { openBinDetail, openFarmHome } from '@/testing/farmScreens'
 import { fillField, pressButton, pressControl } from '@/testing/renderApp'
 import { getQueuedMutations } from '@/testing/session'
@@ -11,8 +11,8 @@ async function openNewBinForm(snapshotOverrides = {}) {
   await pressButton('Add bin')
 }
 
-async function openBinEditForm(bin = {}) {
-  await openBinDetail([bin])
+async function openBinEditForm(bin = {}, snapshotOverrides = {}) {
+  await openBinDetail([bin], snapshotOverrides)
   await pressButton('Edit bin setup')
 }
 
@@ -111,11 +111,50 @@ test('a change of unit converts the saved dimensions', async () => {
   expect(screen.getByLabelText('Diameter')).toHaveDisplayValue('9.144')
 })
 
-test('a change of unit keeps a typed dimension', async () => {
+test("a change of unit converts a saved bin's edited dimension too", async () => {
   await openBinEditForm()
+  await pressControl('radio', '24 ft wide')
+
+  await pressControl('radio', 'Metres')
+
+  expect(screen.getByLabelText('Diameter')).toHaveDisplayValue('7.3152')
+})
+
+test("a change of unit keeps a new bin's figures", async () => {
+  await openNewBinForm()
   await fillField('Diameter', '10')
 
   await pressControl('radio', 'Metres')
 
   expect(screen.getByLabelText('Diameter')).toHaveDisplayValue('10')
+})
+
+test('a taller bin stays on the road that it overlaps', async () => {
+  const layoutElements = [
+    createElement({ binId: BIN_ID }),
+    createElement({ id: 'road', kind: 'road' }),
+  ]
+  await openBinEditForm({}, { layoutElements })
+
+  await fillField('Eave height', '24')
+  await pressButton('Save bin')
+
+  expect(getQueuedMutations()).toMatchObject([{ type: 'updateBin' }])
+})
+
+test('a bin that is wider than its yard is refused', async () => {
+  await openBinEditForm({}, { yards: [createYard({ canvasWidth: 40 })] })
+
+  await fillField('Diameter', '200')
+  await pressButton('Save bin')
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^No room left in this yard/)
+})
+
+test('a name in use is pointed out', async () => {
+  await openNewBinForm()
+
+  await fillField('Bin name', 'bin 1 ')
+
+  expect(screen.getByText('Another bin on this farm has this name.')).toBeOnTheScreen()
 })

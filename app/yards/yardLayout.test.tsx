@@ -8,7 +8,7 @@ import {
   createYard,
 } from '@/testing/factories'
 import { createFailedQueue } from '@/testing/queues'
-import { pressButton } from '@/testing/renderApp'
+import { fillField, pressButton } from '@/testing/renderApp'
 import { getQueuedMutations } from '@/testing/session'
 import { dragOnMap, performElementAction, renderLayout } from '@/testing/yardLayout'
 
@@ -17,6 +17,14 @@ const createStockedSnapshot = (binOverrides) =>
 
 function getQueuedBodies() {
   return getQueuedMutations().map((mutation) => mutation.body)
+}
+
+/** Returns the camera. */
+async function selectShed() {
+  const shed = createElement({ kind: 'shed', width: 10, height: 10 })
+  const camera = await renderLayout(createSnapshot({ bins: [], layoutElements: [shed] }))
+  await performElementAction('Shed', 'select')
+  return camera
 }
 
 test('a tap on a palette tile adds the element in the middle of the view', async () => {
@@ -43,10 +51,37 @@ test('Undo reverses a rotation and then the move before it', async () => {
   expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled()
 })
 
+test("a move leaves out a shed's size and name", async () => {
+  const camera = await selectShed()
+
+  await dragOnMap(camera, { x: 20, y: 20 }, { x: 26, y: 20 })
+
+  expect(getQueuedBodies()).toEqual([{ x: 26, y: 20, rotation: 0 }])
+})
+
+test('the deletion of an element without a bin spares a later one', async () => {
+  await renderLayout(createSnapshot({ bins: [], layoutElements: [createElement()] }))
+  await performElementAction('Round bin, Set up', 'select')
+
+  await pressButton('Delete')
+  await pressButton('Yes, delete')
+
+  expect(getQueuedMutations()).toMatchObject([{ keepsBin: true }])
+})
+
+test('Undo keeps a size that was typed after the resize', async () => {
+  await dragOnMap(await selectShed(), { x: 25, y: 25 }, { x: 29, y: 25 })
+  await pressButton('Edit')
+  await fillField('Width', '18.3')
+  await pressButton('Save shed')
+
+  await pressButton('Undo')
+
+  expect(getQueuedBodies().at(-1)).not.toHaveProperty('width')
+})
+
 test('Undo reverses a resize', async () => {
-  const shed = createElement({ kind: 'shed', width: 10, height: 10 })
-  const camera = await renderLayout(createSnapshot({ bins: [], layoutElements: [shed] }))
-  await performElementAction('Shed', 'select')
+  const camera = await selectShed()
   await dragOnMap(camera, { x: 25, y: 25 }, { x: 29, y: 25 })
 
   await pressButton('Undo')

@@ -35,7 +35,7 @@ test('moving one of 300 elements renders no other, through the pull that follows
   const pulledSnapshot = { ...createLargeSnapshot(), revision: 2 }
   pulledSnapshot.layoutElements[0].y = 8
   mockSync(createUser(), pulledSnapshot)
-  mockApi.onPut().reply(() => createReply({}, { 'farm-revision': '2' }))
+  mockApi.onPatch().reply(() => createReply({}, { 'farm-revision': '2' }))
   mockApi.onGet(`/farms/${FARM_ID}/snapshot`).reply(() => createReply(pulledSnapshot))
   frameSpy.mockClear()
 

@@ -1,14 +1,19 @@
 import { getNextBinName } from '../bins'
-import type { Change, ChangeOf } from '../mutations/types'
+import { getChangedFields } from '../changedFields'
+import type { Change } from '../mutations/types'
 import type { Bin, LayoutElement } from '../types'
 
-type ElementChangeType = 'createElement' | 'updateElement'
+export function createNewElementChange(element: Omit<LayoutElement, 'binId'>): Change {
+  const { id, yardId, kind, x, y, rotation, width, height, text } = element
+  const body = { yardId, kind, x, y, rotation, width, height, text }
+  return { type: 'createElement', elementId: id, body }
+}
 
-export function createElementChange(
-  type: ElementChangeType,
-  { id, yardId, kind, x, y, rotation, width, height, text }: Omit<LayoutElement, 'binId'>,
-): ChangeOf<ElementChangeType> {
-  return { type, elementId: id, body: { yardId, kind, x, y, rotation, width, height, text } }
+/** The position is always sent whole, and the size and text only if they changed. */
+export function createElementEditChange(element: LayoutElement, edited: LayoutElement): Change {
+  const { x, y, rotation, width, height, text } = edited
+  const body = { x, y, rotation, ...getChangedFields(element, { width, height, text }) }
+  return { type: 'updateElement', elementId: element.id, body }
 }
 
 /** Copies the setup of `bin`, but not its grain or notes, under the next name in its series. */

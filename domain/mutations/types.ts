@@ -1,17 +1,16 @@
 import type { AdjustmentCreate } from '../stock'
 import type { Schemas, Truckload } from '../types'
 
-type ElementChange = { elementId: string; body: Required<Schemas['LayoutElementPut']> }
-
 /** One edit of a farm, as plain data. `body` is the request body. Stored in the queue. */
 export type Change =
   | { type: 'updateFarm'; body: Schemas['FarmUpdate'] }
   | { type: 'createYard'; body: Required<Schemas['YardCreate']> }
   | { type: 'updateYard'; yardId: string; body: Schemas['YardUpdate'] }
-  | { type: 'deleteYard'; yardId: string }
-  | ({ type: 'createElement' } & ElementChange)
-  | ({ type: 'updateElement' } & ElementChange)
-  | { type: 'deleteElement'; elementId: string }
+  | { type: 'deleteYard'; yardId: string; name: string }
+  | { type: 'createElement'; elementId: string; body: Required<Schemas['LayoutElementPut']> }
+  | { type: 'updateElement'; elementId: string; body: Schemas['LayoutElementUpdate'] }
+  // `keepsBin` protects a bin that another member has set up on the element since.
+  | { type: 'deleteElement'; elementId: string; name: string; keepsBin?: boolean }
   | { type: 'createBin'; yardId: string; body: Required<Schemas['BinCreate']> }
   | { type: 'updateBin'; binId: string; body: Schemas['BinUpdate'] }
   | { type: 'createGrainType'; body: Required<Schemas['GrainTypeCreate']> }

@@ -7,7 +7,7 @@ const elementDeletion = { type: 'deleteElement', elementId: 'element-1' }
 const elementUpdate = {
   type: 'updateElement',
   elementId: 'element-1',
-  body: { yardId: YARD_ID, kind: 'shed', x: 50, y: 60, rotation: 90, width: 3, height: 3 },
+  body: { x: 50, y: 60, rotation: 90, width: 3, height: 3 },
 }
 
 test('a new yard sorts last', () => {

@@ -49,11 +49,11 @@ export function updateElement(
   { elementId, body }: MutationOf<'updateElement'>,
 ): FarmState {
   const element = requireById(state.layoutElements, elementId)
-  // A bin's setup gives its element the kind and size.
-  const changes = element.binId
-    ? { x: body.x, y: body.y, rotation: body.rotation }
-    : { ...body, text: body.text || null }
-  return { ...state, layoutElements: replaceById(state.layoutElements, { ...element, ...changes }) }
+  const edited = { ...element, ...body }
+  const { x, y, rotation, text } = edited
+  // A bin's setup gives its element the size.
+  const updated = element.binId ? { ...element, x, y, rotation } : { ...edited, text: text || null }
+  return { ...state, layoutElements: replaceById(state.layoutElements, updated) }
 }
 
 export function deleteElement(

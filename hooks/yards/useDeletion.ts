@@ -9,7 +9,6 @@ import { useFarm } from '../useFarm'
 
 type Deletion = {
   change: ChangeOf<'deleteElement' | 'deleteYard'>
-  name: string
   message: string
   /** Offered when grain blocks the deletion. */
   remedy: { label: string; onSelect: () => void }
@@ -20,13 +19,7 @@ type Deletion = {
 export function useDeletion(): (deletion: Deletion) => void {
   const state = useFarm()
 
-  async function requestDeletion({
-    change,
-    name,
-    message,
-    remedy,
-    onDeleted,
-  }: Deletion): Promise<void> {
+  async function requestDeletion({ change, message, remedy, onDeleted }: Deletion): Promise<void> {
     const { rejection } = previewChanges(state, [change])
     if (rejection) {
       const labels = { confirmLabel: remedy.label, cancelLabel: 'Not now' }
@@ -34,7 +27,7 @@ export function useDeletion(): (deletion: Deletion) => void {
       return
     }
 
-    const confirmation = { title: `Delete ${name}?`, message, confirmLabel: 'Yes, delete' }
+    const confirmation = { title: `Delete ${change.name}?`, message, confirmLabel: 'Yes, delete' }
     if (!(await confirmAction({ ...confirmation, isDestructive: true }))) return
     await submitChanges(state.farm.id, [change])
     onDeleted?.()

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto'
 
 import { findById } from '@/domain/collections'
 import { convertToYardPoint, getCenter } from '@/domain/layout/camera'
-import { createBinCopyChange, createElementChange } from '@/domain/layout/changes'
+import { createBinCopyChange, createNewElementChange } from '@/domain/layout/changes'
 import { getDefaultShape } from '@/domain/layout/elements'
 import type { Point, Shape } from '@/domain/layout/geometry'
 import { findAdjacentPosition, findFreePosition, YardFullError } from '@/domain/layout/placement'
@@ -33,7 +33,7 @@ export function useElementCreation(
 
   async function createElement(template: Template, position: Point): Promise<void> {
     const element = { text: null, ...template, ...position, id: randomUUID(), yardId: yard.id }
-    const changes: Change[] = [createElementChange('createElement', element)]
+    const changes: Change[] = [createNewElementChange(element)]
     const bin = findById(bins, template.binId)
     if (bin) {
       changes.push(

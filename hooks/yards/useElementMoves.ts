@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { shallow } from 'zustand/shallow'
 
 import { findById } from '@/domain/collections'
-import { createElementChange } from '@/domain/layout/changes'
+import { createElementEditChange } from '@/domain/layout/changes'
 import { getRotatedPose, type Pose } from '@/domain/layout/elements'
 import {
   snapToYard,
@@ -17,9 +17,8 @@ import { showErrorToast, showToast } from '@/utils/toast'
 
 import { useAction } from '../useAction'
 
-/** Only a resize has dimensions, so undoing a move keeps a size that was typed in since. */
 type Geometry = Pose & Partial<Dimensions>
-type UndoEntry = { elementId: string; geometry: Geometry }
+type UndoEntry = { before: LayoutElement; after: LayoutElement }
 
 export type ElementMoves = {
   moveElement: (element: LayoutElement, position: Point) => Promise<void>
@@ -29,23 +28,28 @@ export type ElementMoves = {
   canUndo: boolean
 }
 
+/** A size that was typed in after the undone change is kept. */
+function restoreGeometry(element: LayoutElement, { before, after }: UndoEntry): LayoutElement {
+  const hasSameSize = element.width === after.width && element.height === after.height
+  const { width, height } = hasSameSize ? before : element
+  return { ...element, x: before.x, y: before.y, rotation: before.rotation, width, height }
+}
+
 /** Moves, rotations and resizes, with their undo history. */
 export function useElementMoves(yard: Yard, elements: LayoutElement[]): ElementMoves {
   const [history, setHistory] = useState<UndoEntry[]>([])
-  const lastEntry = history.find((entry) => findById(elements, entry.elementId))
+  const lastEntry = history.find((entry) => findById(elements, entry.after.id))
 
-  async function saveElement(element: LayoutElement): Promise<void> {
-    await submitChanges(yard.farmId, [createElementChange('updateElement', element)])
+  async function saveElement(element: LayoutElement, edited: LayoutElement): Promise<void> {
+    await submitChanges(yard.farmId, [createElementEditChange(element, edited)])
     playDropHaptic()
   }
 
   async function changeGeometry(element: LayoutElement, geometry: Geometry): Promise<void> {
     const changedElement = { ...element, ...geometry }
     if (shallow(element, changedElement)) return
-    await saveElement(changedElement)
-    const { id: elementId, x, y, rotation, width, height } = element
-    const previousGeometry = { x, y, rotation, ...('width' in geometry && { width, height }) }
-    setHistory((entries) => [{ elementId, geometry: previousGeometry }, ...entries])
+    await saveElement(element, changedElement)
+    setHistory((entries) => [{ before: element, after: changedElement }, ...entries])
   }
 
   function moveElement(element: LayoutElement, position: Point): Promise<void> {
@@ -65,11 +69,11 @@ export function useElementMoves(yard: Yard, elements: LayoutElement[]): ElementM
 
   const undo = useAction(
     async () => {
-      const element = findById(elements, lastEntry?.elementId)
+      const element = findById(elements, lastEntry?.after.id)
       if (!lastEntry || !element) return
+      const restored = restoreGeometry(element, lastEntry)
       // The element or the yard may have been resized since.
-      const restored = { ...element, ...lastEntry.geometry }
-      await saveElement({ ...restored, ...snapToYard(restored, restored, yard) })
+      await saveElement(element, { ...restored, ...snapToYard(restored, restored, yard) })
       setHistory((entries) => entries.filter((entry) => entry !== lastEntry))
     },
     { onError: showErrorToast },

@@ -1,6 +1,5 @@
 import Toast from 'react-native-toast-message'
 
-import { createElement } from '@/testing/factories'
 import { createWriteInterceptor, dropRequest, dropResponse } from '@/testing/fakeServer'
 import { createErrorReply, createReply } from '@/testing/mockApi'
 import {
@@ -98,10 +97,9 @@ describe.each([
 })
 
 test('410 on a move drops it with a notice', async () => {
-  const { id: elementId, binId, ...body } = createElement({ x: 50 })
   server.interceptor = createWriteInterceptor(createErrorReply(410, 'deleted'))
 
-  await submitAndFlush({ type: 'updateElement', elementId, body })
+  await submitAndFlush({ type: 'updateElement', elementId: 'element-1', body: { x: 50 } })
 
   expect(getQueueItems()).toEqual([])
   expect(Toast.show.mock.calls).toMatchObject([[{ text1: 'A map change was dropped' }]])

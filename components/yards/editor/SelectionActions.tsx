@@ -26,6 +26,7 @@ type Props = {
 export function SelectionActions({ element, onRotate, onDuplicate, onOpen }: Props): ReactNode {
   const navigation = useNavigation()
   const bin = findById(useFarm().bins, element.binId)
+  const name = getElementName(element, bin)
   const requestDeletion = useDeletion()
 
   function editElement(): void {
@@ -35,8 +36,7 @@ export function SelectionActions({ element, onRotate, onDuplicate, onOpen }: Pro
 
   function deleteElement(): void {
     requestDeletion({
-      change: { type: 'deleteElement', elementId: element.id },
-      name: getElementName(element, bin),
+      change: { type: 'deleteElement', elementId: element.id, name, keepsBin: !bin },
       message: bin
         ? "The bin is removed for everyone. Its past loads stay in the log. This can't be undone."
         : 'It is removed from the map for everyone.',
@@ -45,7 +45,7 @@ export function SelectionActions({ element, onRotate, onDuplicate, onOpen }: Pro
   }
 
   return (
-    <View role="toolbar" aria-label={getElementName(element, bin)} style={styles.actions}>
+    <View role="toolbar" aria-label={name} style={styles.actions}>
       <ToolbarButton label="Rotate" icon={RotateCw} onPress={() => onRotate(element)} />
       <ToolbarButton label="Duplicate" icon={Copy} onPress={() => onDuplicate(element)} />
       <ToolbarButton label="Edit" icon={Pencil} onPress={editElement} />

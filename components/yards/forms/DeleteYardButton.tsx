@@ -12,8 +12,7 @@ export function DeleteYardButton({ yard }: { yard: Yard }): ReactNode {
 
   function deleteYard(): void {
     requestDeletion({
-      change: { type: 'deleteYard', yardId: yard.id },
-      name: yard.name,
+      change: { type: 'deleteYard', yardId: yard.id, name: yard.name },
       message:
         "Its map and bins are removed for everyone. Past loads stay in the log. This can't be undone.",
       remedy: { label: 'Show its bins', onSelect: () => openFarmHome(yard.farmId, yard.id) },

@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 
 import { FormScreen } from '@/components/form/FormScreen'
 import { TextField } from '@/components/form/TextField'
 import { Card } from '@/components/ui/Card'
 import { Columns } from '@/components/ui/Columns'
-import { createElementChange } from '@/domain/layout/changes'
+import { createElementEditChange } from '@/domain/layout/changes'
 import type { ElementKind, LayoutElement, Yard } from '@/domain/types'
 import { useFormSave } from '@/hooks/useFormSave'
 import { submitChanges } from '@/store/changes'
@@ -27,6 +27,7 @@ type Props = { element: LayoutElement; yard: Yard }
 export function ElementForm({ element, yard }: Props): ReactNode {
   const kindName = KIND_NAMES[element.kind].toLowerCase()
   const labels = LABELS_BY_KIND[element.kind] ?? BUILDING_LABELS
+  const [initialElement] = useState(element)
   const form = useForm({
     resolver: zodResolver(createElementSchema(element, yard)),
     defaultValues: {
@@ -36,7 +37,7 @@ export function ElementForm({ element, yard }: Props): ReactNode {
     },
   })
   const submission = useFormSave(form, (editedElement) =>
-    submitChanges(yard.farmId, [createElementChange('updateElement', editedElement)]),
+    submitChanges(yard.farmId, [createElementEditChange(initialElement, editedElement)]),
   )
 
   return (

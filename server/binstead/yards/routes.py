@@ -6,7 +6,15 @@ from binstead.farms.writes import run_farm_write
 from binstead.schemas import IdPath
 from binstead.yards import service
 from binstead.yards.models import LayoutElementRecord, YardRecord
-from binstead.yards.schemas import LayoutElement, LayoutElementPut, Yard, YardCreate, YardUpdate
+from binstead.yards.schemas import (
+    LayoutElement,
+    LayoutElementDeleteQuery,
+    LayoutElementPut,
+    LayoutElementUpdate,
+    Yard,
+    YardCreate,
+    YardUpdate,
+)
 
 blueprint = create_blueprint("yards")
 
@@ -41,9 +49,21 @@ def put_layout_element(path: IdPath, body: LayoutElementPut) -> Response:
     )
 
 
+@blueprint.patch("/layout-elements/<uuid:id>", responses={200: LayoutElement})
+def update_layout_element(path: IdPath, body: LayoutElementUpdate) -> Response:
+    """Move, resize or name an element, and keep other members' changes to the rest."""
+    return run_farm_write(
+        LayoutElementRecord,
+        path.id,
+        lambda actor: service.update_layout_element(actor, path.id, body),
+    )
+
+
 @blueprint.delete("/layout-elements/<uuid:id>", responses={204: None})
-def delete_layout_element(path: IdPath) -> Response:
+def delete_layout_element(path: IdPath, query: LayoutElementDeleteQuery) -> Response:
     """Delete an element and its bin, which must be empty."""
     return run_farm_write(
-        LayoutElementRecord, path.id, lambda actor: service.delete_layout_element(actor, path.id)
+        LayoutElementRecord,
+        path.id,
+        lambda actor: service.delete_layout_element(actor, path.id, keeps_bin=query.keeps_bin),
     )

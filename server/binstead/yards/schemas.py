@@ -12,6 +12,8 @@ DEFAULT_CANVAS_METRES = 120
 
 Metres = Annotated[float, Field(strict=True, ge=0, le=MAX_CANVAS_METRES)]
 CanvasLength = Annotated[Metres, Field(ge=20)]
+ElementLength = Annotated[Metres, Field(gt=0)]
+Rotation = Annotated[float, Field(strict=True, ge=0, lt=360)]
 
 
 class YardCreate(RequestModel):
@@ -41,10 +43,25 @@ class LayoutElementPut(RequestModel):
     kind: ElementKind
     x: Metres
     y: Metres
-    rotation: float = Field(strict=True, ge=0, lt=360)
-    width: Metres = Field(gt=0)
-    height: Metres = Field(gt=0)
+    rotation: Rotation
+    width: ElementLength
+    height: ElementLength
     text: ShortText = None
+
+
+class LayoutElementUpdate(RequestModel):
+    """An omitted field keeps its value."""
+
+    x: Metres | MISSING = MISSING
+    y: Metres | MISSING = MISSING
+    rotation: Rotation | MISSING = MISSING
+    width: ElementLength | MISSING = MISSING
+    height: ElementLength | MISSING = MISSING
+    text: ShortText = None
+
+
+class LayoutElementDeleteQuery(RequestModel):
+    keeps_bin: bool = Field(default=False, description="Reject an element that has a bin.")
 
 
 class LayoutElement(ResponseModel):

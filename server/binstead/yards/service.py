@@ -14,10 +14,17 @@ from binstead.farms.resources import (
     get_resource,
 )
 from binstead.yards.models import LayoutElementRecord, YardRecord
-from binstead.yards.schemas import LayoutElement, LayoutElementPut, Yard, YardCreate, YardUpdate
+from binstead.yards.schemas import (
+    LayoutElement,
+    LayoutElementPut,
+    LayoutElementUpdate,
+    Yard,
+    YardCreate,
+    YardUpdate,
+)
 
-# A bin's setup gives its element's kind and footprint, so a request changes only these.
 POSITION_FIELDS = {"x", "y", "rotation"}
+APPEARANCE_FIELDS = {"kind", "width", "height", "text"}
 
 
 def create_yard(actor: Actor, request: YardCreate) -> Yard:
@@ -64,15 +71,33 @@ def put_layout_element(actor: Actor, element_id: UUID, request: LayoutElementPut
     check_resource(element, actor.farm_id)
     if element.yard_id != yard.id:
         raise InvalidFieldError("yard_id", "of an element cannot change")
-    assign_fields(element, request.model_dump(include=POSITION_FIELDS if element.bin_id else None))
+    assign_fields(element, request.model_dump(include=_get_editable_fields(element)))
     return LayoutElement.model_validate(element)
 
 
-def delete_layout_element(actor: Actor, element_id: UUID) -> None:
+def update_layout_element(
+    actor: Actor, element_id: UUID, request: LayoutElementUpdate
+) -> LayoutElement:
+    element = get_resource(LayoutElementRecord, actor.farm_id, element_id)
+    changes = request.model_dump(include=_get_editable_fields(element), exclude_unset=True)
+    assign_fields(element, changes)
+    return LayoutElement.model_validate(element)
+
+
+def delete_layout_element(actor: Actor, element_id: UUID, *, keeps_bin: bool) -> None:
     element = get_resource(LayoutElementRecord, actor.farm_id, element_id)
     if element.bin_id is not None:
+        if keeps_bin:
+            raise ApiError(
+                "elementHasBin", "keepsBin is true for an element with a bin", bin_id=element.bin_id
+            )
         _delete_bin(db.session.get_one(BinRecord, element.bin_id))
     element.is_deleted = True
+
+
+def _get_editable_fields(element: LayoutElementRecord) -> set[str]:
+    """A bin's setup gives its element's kind and footprint."""
+    return POSITION_FIELDS if element.bin_id else POSITION_FIELDS | APPEARANCE_FIELDS
 
 
 def _delete_bin(bin_record: BinRecord) -> None:

@@ -67,6 +67,7 @@ FARM_ROUTES = [
     Route("PATCH /yards/{yard}", EDITORS, FREE_WRITE, NAME),
     Route("DELETE /yards/{yard}", EDITORS, FREE_WRITE),
     Route("PUT /layout-elements/{element}", EDITORS, FREE_WRITE, ELEMENT),
+    Route("PATCH /layout-elements/{element}", EDITORS, FREE_WRITE, {"x": 20}),
     Route("DELETE /layout-elements/{element}", EDITORS, FREE_WRITE),
     Route("POST /yards/{yard}/bins", EDITORS, FREE_WRITE, BIN),
     Route("PATCH /bins/{bin}", EDITORS, FREE_WRITE, NAME),

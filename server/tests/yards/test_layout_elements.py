@@ -89,3 +89,29 @@ def test_bin_that_holds_grain_cannot_be_deleted(farm, bin_id):
     farm.create_load(bin_id, bushels=0.1)
 
     assert get_error(farm.delete_bin(bin_id)) == (409, "binNotEmpty")
+
+
+def test_update_keeps_the_omitted_fields(farm, yard_id):
+    appearance = {"kind": "shed", "width": 20, "text": "Chemical store"}
+    element_id = farm.create_element(yard_id, **appearance)
+
+    element = farm.client.patch(f"/layout-elements/{element_id}", json={"x": 40}).json
+
+    expected = {**appearance, "x": 40}
+    assert pick_fields(element, expected) == expected
+
+
+def test_update_cannot_resize_a_bin(farm, bin_id):
+    element = farm.get_bin_element(bin_id)
+
+    response = farm.client.patch(f"/layout-elements/{element['id']}", json={"width": 50})
+
+    assert response.json == element
+
+
+def test_deletion_of_a_placeholder_keeps_a_bin_that_was_set_up_since(farm, bin_id):
+    element_id = farm.get_bin_element(bin_id)["id"]
+
+    response = farm.client.delete(f"/layout-elements/{element_id}?keepsBin=true")
+
+    assert get_error(response) == (409, "elementHasBin")
