@@ -14,6 +14,7 @@ export type NewBinIds = { yardId: string; elementId: string; binId: string }
 /** Moves an element clear of its neighbours when a setup has made it larger. */
 function createRefitChanges(state: FarmState, element: LayoutElement, setup: BinSetup): Change[] {
   const footprint = calculateFootprint(setup)
+  if (footprint.width <= element.width && footprint.height <= element.height) return []
   const yard = requireById(state.yards, element.yardId)
   const position = findPositionAfterResize(yard, state.layoutElements, element, footprint)
   if (!isInsideYard({ ...element, ...footprint, ...position }, yard)) {
@@ -61,13 +62,11 @@ export function createBinEditChanges(state: FarmState, bin: Bin, setup: BinSetup
   const keepsGeometry = Object.keys(getChangedFields(bin, geometry)).length === 0
   if (keepsGeometry) return [{ type: 'updateBin', binId: bin.id, body }]
 
-  const footprint = calculateFootprint(setup)
   // A dimension means nothing without its unit and shape, so they are sent together.
   return [
     { type: 'updateBin', binId: bin.id, body: { ...body, ...geometry } },
     ...state.layoutElements
       .filter((element) => element.binId === bin.id)
-      .filter((element) => footprint.width > element.width || footprint.height > element.height)
       .flatMap((element) => createRefitChanges(state, element, setup)),
   ]
 }

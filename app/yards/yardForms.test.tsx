@@ -78,6 +78,15 @@ describe('the element form', () => {
     expect(getQueuedMutations()).toMatchObject([{ body: { text: 'Grid road', width: 100, x: 50 } }])
   })
 
+  test('sends a name without the position', async () => {
+    await openRoadForm()
+
+    await fillField('Name (optional)', 'Grid road')
+    await pressButton('Save road')
+
+    expect(getQueuedMutations()[0].body).toEqual({ text: 'Grid road' })
+  })
+
   test('refuses a road that is longer than the yard', async () => {
     await openRoadForm()
 

@@ -9,10 +9,14 @@ export function createNewElementChange(element: Omit<LayoutElement, 'binId'>): C
   return { type: 'createElement', elementId: id, body }
 }
 
-/** The position is always sent whole, and the size and text only if they changed. */
+/** Sends only what changed. The position and rotation count as one value. */
 export function createElementEditChange(element: LayoutElement, edited: LayoutElement): Change {
   const { x, y, rotation, width, height, text } = edited
-  const body = { x, y, rotation, ...getChangedFields(element, { width, height, text }) }
+  const hasMoved = x !== element.x || y !== element.y || rotation !== element.rotation
+  const body = {
+    ...(hasMoved && { x, y, rotation }),
+    ...getChangedFields(element, { width, height, text }),
+  }
   return { type: 'updateElement', elementId: element.id, body }
 }
 
