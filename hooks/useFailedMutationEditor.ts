@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 
+import { findById } from '@/domain/collections'
 import { canEdit } from '@/domain/permissions'
 import type { FailedItem } from '@/domain/queue'
 
@@ -19,8 +20,10 @@ export function useFailedMutationEditor({ mutation, dependents }: FailedItem): (
     case 'correctLoad':
       return () => navigation.navigate('CorrectLoad', { ...params, load: mutation.load })
     case 'createTransfer':
+      if (!findById(state.bins, mutation.binId)) return null
       return () => navigation.navigate('Transfer', { ...params, binId: mutation.binId })
     case 'createAdjustment':
+      if (!findById(state.bins, mutation.binId)) return null
       return () => navigation.navigate('BinAmount', { ...params, binId: mutation.binId })
     default:
       return null

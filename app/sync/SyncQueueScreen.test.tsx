@@ -1,14 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
-import { createSetStockChange } from '@/domain/adjustments'
-import { usePreferencesStore } from '@/store/usePreferencesStore'
-import {
-  createBin,
-  createBins,
-  createLoad,
-  createLoadChange,
-  createSnapshot,
-} from '@/testing/factories'
+import { createLoad, createLoadChange, createSnapshot } from '@/testing/factories'
+import { openFailedList } from '@/testing/failedList'
 import {
   createCorrectionChange,
   createTransferChange,
@@ -16,23 +9,9 @@ import {
 } from '@/testing/ledgerChanges'
 import { createReply, mockApi } from '@/testing/mockApi'
 import { createFailedQueue } from '@/testing/queues'
-import { fillField, pressButton, renderApp } from '@/testing/renderApp'
+import { pressButton, renderApp } from '@/testing/renderApp'
 import { getQueuedMutations } from '@/testing/session'
 import { getQueueStatuses } from '@/testing/sync'
-
-const KNOWN_BIN = createBin({ currentBu: 1000 })
-const SET_AMOUNT = createSetStockChange('entry-1', KNOWN_BIN, { ...KNOWN_BIN, currentBu: 950 })
-
-async function openFailedList(change, reason, { snapshots = [createSnapshot()], ...details } = {}) {
-  await renderApp({ snapshots, queue: createFailedQueue(change, reason, details) })
-  await pressButton(/saved/)
-}
-
-function openStaleAmount() {
-  const recentEntries = [createLoad({ bushels: 500, resultingBu: 1500 })]
-  const snapshot = createSnapshot({ bins: [createBin({ currentBu: 1500 })], recentEntries })
-  return openFailedList(SET_AMOUNT, 'stockChanged', { snapshots: [snapshot] })
-}
 
 test('a failed load is listed after the user has left its farm', async () => {
   await openFailedList(createLoadChange(), 'notFound', { snapshots: [] })
@@ -77,59 +56,12 @@ test('a discarded load leaves the queue', async () => {
   expect(getQueuedMutations()).toEqual([])
 })
 
-test('an edited load keeps its id and its time', async () => {
-  const original = { id: 'load-1', occurredAt: '2026-09-01T12:00:00.000Z' }
-  await openFailedList(createLoadChange(original), 'overCapacity')
-
-  await pressButton('Edit')
-  await fillField('Bushels', '500')
-  await pressButton('Save load')
-
-  expect(getQueuedMutations()).toMatchObject([{ body: { ...original, bushels: 500 } }])
-})
-
-test('an edited load does not become the last load', async () => {
-  await openFailedList(createLoadChange({ occurredAt: '2026-09-01T12:00:00Z' }), 'overCapacity')
-
-  await pressButton('Edit')
-  await pressButton('Save load')
-
-  expect(usePreferencesStore.getState().lastSavedLoadId).toBeUndefined()
-})
-
-test('an edited move keeps its grain', async () => {
-  const snapshots = [createSnapshot({ bins: createBins({ currentBu: 1000 }, {}) })]
-  await openFailedList(createTransferChange({ grainType: 'corn' }), 'grainMismatch', { snapshots })
-
-  await pressButton('Edit')
-
-  expect(screen.getByRole('button', { name: 'Save move' })).toBeDisabled()
-})
-
-test('an amount reopens with its figure while the bin is unchanged', async () => {
-  await openFailedList(SET_AMOUNT, 'roleForbidden', {
-    snapshots: [createSnapshot({ bins: [KNOWN_BIN] })],
+test('a move out of a bin that is gone offers no Edit', async () => {
+  await openFailedList(createTransferChange(), 'deleted', {
+    snapshots: [createSnapshot({ bins: [] })],
   })
 
-  await pressButton('Edit')
-
-  expect(screen.getByLabelText('Amount in the bin')).toHaveDisplayValue('950')
-})
-
-test('an amount that missed a load shows that load', async () => {
-  await openStaleAmount()
-
-  await pressButton('Edit')
-
-  expect(screen.getByText('+500.0 bu')).toBeOnTheScreen()
-})
-
-test('an amount that missed a load must be entered again', async () => {
-  await openStaleAmount()
-
-  await pressButton('Edit')
-
-  expect(screen.getByLabelText('Amount in the bin')).toHaveDisplayValue('')
+  expect(screen.getByRole('button', { name: /^(Edit|Discard)$/ })).toHaveTextContent('Discard')
 })
 
 test('a failed correction shows its figures', async () => {

@@ -79,6 +79,7 @@ export function TransferScreen({ route }: ScreenProps<'Transfer'>): ReactNode {
       <TransferPreview destinationLoadId={ids.destinationLoadId} preview={preview} />
       <BlockSection
         rejection={preview.rejection}
+        binIds={[binId, values.destinationBinId]}
         values={values}
         onAnswerIncluded={(isIncluded) => form.setValue('isIncludedInAdjustment', isIncluded)}
       />

@@ -119,6 +119,18 @@ test("another member's new count is asked about again", async () => {
   expect(screen.getByText('Was this already counted?')).toBeOnTheScreen()
 })
 
+test('a count of another bin keeps the answer', async () => {
+  await enterLoadBeforeCount()
+  await pressButton('No, count it now')
+
+  await receiveSnapshot({
+    bins: createBins({ currentBu: 2000, lastSetStockAt: COUNT_TIME }, {}),
+    recentEntries: [createLoad({ kind: 'setStock', binId: 'bin-2', loggedBy: 'user-2' })],
+  })
+
+  expect(screen.getByRole('button', { name: 'Save load' })).toBeEnabled()
+})
+
 test('the answer about a later count can be changed', async () => {
   await enterLoadBeforeCount()
   await pressButton('No, count it now')

@@ -32,7 +32,7 @@ export function FailedItemActions({
   const needsAnswer = rejection.reason === 'predatesAdjustment'
 
   async function discardMutation(): Promise<void> {
-    const heldNote = 'The changes held with it go too, but its loads and moves stay here to edit.'
+    const heldNote = 'The changes held with it go too, but its loads and moves stay in this list.'
     const isConfirmed =
       isFinal ||
       (await confirmAction({

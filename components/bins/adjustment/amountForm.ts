@@ -25,16 +25,29 @@ function roundMoisture({ moisturePct = null }: Partial<Stock>): number | null {
   return moisturePct && roundHalfUp(moisturePct, 1)
 }
 
-/** The book, with a failed adjustment's values unless the bin has changed since it was made. */
+/** What the user had changed in a failed adjustment. A stale amount must be entered again. */
+function getEnteredStock(bin: Bin, adjustment: AdjustmentCreate): Partial<Stock> {
+  const { moisturePct = bin.moisturePct } = adjustment
+  if (adjustment.kind === 'setMoisture') return { moisturePct }
+  const { currentBu, grainType, expectedGrainType } = adjustment
+  return {
+    currentBu: hasExpectedStock(bin, adjustment) ? currentBu : undefined,
+    ...(grainType && grainType !== expectedGrainType && { grainType }),
+    ...(currentBu > 0 && { moisturePct }),
+  }
+}
+
 export function createAmountValues(
   bin: Bin,
   failedAdjustment: AdjustmentCreate | undefined,
 ): z.input<typeof amountSchema> {
-  const isStale = failedAdjustment !== undefined && !hasExpectedStock(bin, failedAdjustment)
-  const stock = isStale ? bin : { ...bin, ...failedAdjustment }
-  const hasAmount = failedAdjustment?.kind === 'setStock' ? !isStale : bin.currentBu > 0
+  const stock = {
+    ...bin,
+    currentBu: bin.currentBu || undefined,
+    ...(failedAdjustment && getEnteredStock(bin, failedAdjustment)),
+  }
   return {
-    currentBu: hasAmount ? formatFieldValue(stock.currentBu) : '',
+    currentBu: formatFieldValue(stock.currentBu),
     grainType: stock.grainType ?? '',
     moisturePct: formatFieldValue(roundMoisture(stock)),
   }

@@ -8,6 +8,7 @@ import { BlockNotice } from './BlockNotice'
 
 type Props = {
   rejection: Rejection | undefined
+  binIds: (string | null)[]
   values: { occurredAt: string | null; isIncludedInAdjustment: boolean | null }
   isCorrection?: boolean
   onAnswerIncluded: (isIncluded: boolean | null) => void
@@ -18,6 +19,7 @@ type Props = {
 /** What blocks a load or a move, and the way back from an answer to "Was this already counted?". */
 export function BlockSection({
   rejection,
+  binIds,
   values,
   isCorrection = false,
   onAnswerIncluded,
@@ -25,7 +27,7 @@ export function BlockSection({
 }: Props): ReactNode {
   const { occurredAt, isIncludedInAdjustment } = values
   // The answer was about an earlier amount.
-  useOtherMemberSetStock(() => onAnswerIncluded(null))
+  useOtherMemberSetStock(binIds, () => onAnswerIncluded(null))
 
   return (
     <>

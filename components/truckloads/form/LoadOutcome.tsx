@@ -48,6 +48,7 @@ export function LoadOutcome({
       ))}
       <BlockSection
         rejection={rejection}
+        binIds={[draft.binId, draft.overflowBinId]}
         values={draft}
         isCorrection={isCorrection}
         onAnswerIncluded={(isIncluded) => form.setValue('isIncludedInAdjustment', isIncluded)}

@@ -54,7 +54,7 @@ test("a lapsed owner's editor", async ({ page, tour }) => {
   await tour.tapButtons('Layout')
   await tour.captureScreen('10-read-only-layout', 'subscription ended')
   await tour.tapButtons('Back', 'Calculator')
-  await tour.captureScreen('11-editor-paywall', 'Free for you')
+  await tour.captureScreen('11-editor-paywall', 'Your own plan')
 })
 
 test('a purchase that is being confirmed', async ({ page, tour }) => {
