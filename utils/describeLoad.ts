@@ -45,13 +45,13 @@ export function summarizeLoads(loads: Truckload[]): string {
     .join('\n')
 }
 
-/** "60,600 lb net · 14.2% · Ticket 20417", for a load that has no screen of its own. */
+/** "60,600 lb net · 14.2% moisture · Ticket 20417", for a load that was not saved. */
 export function describeTicket(load: Schemas['TruckloadCorrection'], direction: Direction): string {
   const { moisturePct = null, ticketNo, counterparty, note } = load
   const ticket = getScaleTicket(load)
   return joinDetails([
     ticket && `${formatWeight(ticket.net, ticket)} net`,
-    moisturePct !== null && formatMoisture(moisturePct),
+    moisturePct !== null && `${formatMoisture(moisturePct)} moisture`,
     ticketNo && `Ticket ${ticketNo}`,
     counterparty && `${direction === 'in' ? 'From' : 'To'} ${counterparty}`,
     note,

@@ -24,7 +24,7 @@ test('a failed load shows its ticket', async () => {
 
   await openFailedList(change, 'notFound', { snapshots: [] })
 
-  expect(screen.getByText(/14.0% · Ticket 20417 · From Creek field$/)).toBeOnTheScreen()
+  expect(screen.getByText(/14.0% moisture · Ticket 20417 · From Creek field$/)).toBeOnTheScreen()
 })
 
 test('Retry all resends every load that needs no answer', async () => {
