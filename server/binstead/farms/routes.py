@@ -7,7 +7,7 @@ from binstead.farms.access import authorize_farm_read
 from binstead.farms.models import FarmRecord
 from binstead.farms.permissions import OWNER_EVEN_IF_READ_ONLY
 from binstead.farms.schemas import Farm, FarmCreate, FarmSummaryList, FarmUpdate
-from binstead.farms.snapshot import Snapshot, begin_consistent_read, calculate_etag, load_snapshot
+from binstead.farms.snapshot import Snapshot, begin_read, calculate_etag, load_snapshot
 from binstead.farms.writes import REVISION_HEADER, run_farm_write
 from binstead.responses import make_empty_response, make_json_response
 from binstead.schemas import IdPath
@@ -45,14 +45,21 @@ def delete_farm(path: IdPath) -> Response:
 @blueprint.get("/farms/<uuid:id>/snapshot", responses={200: Snapshot, 304: None})
 def get_snapshot(path: IdPath) -> Response:
     """Return the whole farm, or 304 if If-None-Match has its current ETag."""
-    with begin_consistent_read():
-        farm = authorize_farm_read(path.id)
-        etag = calculate_etag(farm)
+    if known_etag := request.headers.get("If-None-Match"):
+        # One statement needs no transaction, which saves most polls two round trips.
+        with begin_read("AUTOCOMMIT"):
+            etag = calculate_etag(authorize_farm_read(path.id))
         # A compressing proxy can weaken the tag or append a suffix such as "-gzip" to it.
-        is_unchanged = etag in request.headers.get("If-None-Match", "")
-        snapshot = None if is_unchanged else load_snapshot(farm)
+        if etag in known_etag:
+            return _add_cache_headers(make_empty_response(304), etag)
 
-    response = make_empty_response(304) if snapshot is None else make_json_response(snapshot)
+    with begin_read("REPEATABLE READ"):
+        farm = authorize_farm_read(path.id)
+        snapshot = load_snapshot(farm)
+    return _add_cache_headers(make_json_response(snapshot), calculate_etag(farm))
+
+
+def _add_cache_headers(response: Response, etag: str) -> Response:
     response.set_etag(etag, weak=True)
     response.headers["Cache-Control"] = "no-store"
     return response

@@ -4,7 +4,8 @@ import hashlib
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, literal_column, select
+from sqlalchemy.engine.interfaces import IsolationLevel
 
 from binstead.bins.models import BinRecord
 from binstead.bins.schemas import Bin
@@ -52,21 +53,21 @@ QUERIES_BY_FIELD = {
     "members": SELECT_FARM_MEMBERS,
     "recent_entries": SELECT_ENTRIES.where(LedgerEntryRecord.farm_id == bindparam("farm_id"))
     .order_by(LedgerEntryRecord.sequence_number.desc())
-    .limit(RECENT_ENTRY_COUNT),
+    # With a bound LIMIT, PostgreSQL plans this statement again for every request.
+    .limit(literal_column(str(RECENT_ENTRY_COUNT))),
 }
 
 
 @contextmanager
-def begin_consistent_read() -> Iterator[None]:
-    """Run the block's statements against one state of the database."""
-    db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+def begin_read(isolation_level: IsolationLevel) -> Iterator[None]:
+    db.session.connection(execution_options={"isolation_level": isolation_level})
     yield
     # The default ROLLBACK would make psycopg discard the connection's prepared statements.
     db.session.commit()
 
 
 def load_snapshot(farm: FarmSummary) -> Snapshot:
-    """Read the snapshot in the `begin_consistent_read` block that read `farm`."""
+    """Read the snapshot in the REPEATABLE READ transaction that read `farm`."""
     lists = {name: fetch_dicts(query, farm_id=farm.id) for name, query in QUERIES_BY_FIELD.items()}
     return Snapshot.model_validate(
         {"revision": farm.revision, "farm": farm, "permissions": farm.permissions, **lists}

@@ -3,7 +3,7 @@ import pytest
 from binstead.farms import routes
 from binstead.farms.snapshot import RECENT_ENTRY_COUNT, load_snapshot
 from tests.concurrency import run_concurrently
-from tests.farm_client import create_farm
+from tests.farm_client import create_farm, generate_id
 
 
 @pytest.fixture
@@ -77,6 +77,17 @@ def test_snapshot_omits_a_write_that_commits_after_its_revision_is_read(farm, mo
     monkeypatch.setattr(routes, "load_snapshot", load_snapshot_after_write)
 
     assert farm.get_snapshot()["yards"] == []
+
+
+def test_write_after_a_poll_can_roll_back(farm, bin_id, engine):
+    revision = farm.get_snapshot()["revision"]
+    # With an empty pool, the write reuses the poll's connection.
+    engine.dispose()
+    farm.client.get(f"/farms/{generate_id()}/snapshot", headers={"If-None-Match": "stale"})
+
+    farm.post_load(bin_id, direction="out")
+
+    assert farm.get_snapshot()["revision"] == revision
 
 
 def test_unchanged_poll_takes_one_statement(farm, etag, record_statements):
