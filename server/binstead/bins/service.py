@@ -46,7 +46,7 @@ def create_bin(actor: Actor, yard_id: UUID, request: BinCreate) -> Bin:
         **request.model_dump(exclude={"layout_element_id"}), farm_id=actor.farm_id, yard_id=yard_id
     )
     _apply_setup(bin_record, element)
-    mark_bin_updated(bin_record, actor)
+    _mark_bin_updated(bin_record, actor)
     db.session.add(bin_record)
     db.session.flush()
     element.bin_id = bin_record.id
@@ -64,11 +64,11 @@ def update_bin(actor: Actor, bin_id: UUID, request: BinUpdate) -> Bin:
     assign_fields(bin_record, changes)
     _apply_setup(bin_record, element)
     check_capacity(bin_record.stock, bin_record.capacity_bu, bin_id)
-    mark_bin_updated(bin_record, actor)
+    _mark_bin_updated(bin_record, actor)
     return _fetch_bin(bin_id)
 
 
-def mark_bin_updated(bin_record: BinRecord, actor: Actor) -> None:
+def _mark_bin_updated(bin_record: BinRecord, actor: Actor) -> None:
     bin_record.updated_at = datetime.now(UTC)
     bin_record.updated_by = actor.user_id
 

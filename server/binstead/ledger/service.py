@@ -3,10 +3,9 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, insert, select
+from sqlalchemy import bindparam, exists, func, insert, select, update
 
 from binstead.bins.models import BinRecord
-from binstead.bins.service import mark_bin_updated
 from binstead.database import db
 from binstead.errors import ApiError, NotFoundError
 from binstead.farms.access import Actor
@@ -29,7 +28,25 @@ SELECT_ENTRY_TARGET = select(
     .scalar_subquery(),
 ).where(BinRecord.id == bindparam("bin_id"))
 
+# Prebuilt statements hold the farm's lock for less time than the session's flush.
 INSERT_ENTRY = insert(LedgerEntryRecord)
+
+_new_grain_test_weight = select(GrainTypeRecord.default_test_weight).where(
+    GrainTypeRecord.farm_id == BinRecord.farm_id,
+    GrainTypeRecord.name == bindparam("grain_name"),
+    GrainTypeRecord.name.is_distinct_from(BinRecord.grain_type),
+)
+
+# Any further parameter sets the column of that name.
+UPDATE_STOCK = (
+    update(BinRecord)
+    .where(BinRecord.id == bindparam("bin_id"))
+    .values(
+        test_weight_lb_per_bu=func.coalesce(
+            _new_grain_test_weight.scalar_subquery(), BinRecord.test_weight_lb_per_bu
+        )
+    )
+)
 
 
 def resolve_entry_target(
@@ -53,8 +70,7 @@ def resolve_entry_target(
 def append_entry(actor: Actor, bin_record: BinRecord, entry: LedgerEntryRecord) -> None:
     entry.ledger_index = bin_record.last_ledger_index + 1
     entry.resulting_stock = _apply_record(bin_record.stock, entry)
-    bin_record.last_ledger_index = entry.ledger_index
-    _store_stock(actor, bin_record, entry.resulting_stock)
+    _store_stock(actor, bin_record, entry.resulting_stock, entry.ledger_index)
     _insert_entry(entry)
 
 
@@ -71,7 +87,7 @@ def replay_ledger(actor: Actor, bin_record: BinRecord, start_index: int) -> None
         is_later_entry = entry.ledger_index > start_index
         stock = _apply_record(stock, entry, entry.id if is_later_entry else None)
         entry.resulting_stock = stock
-    _store_stock(actor, bin_record, stock)
+    _store_stock(actor, bin_record, stock, bin_record.last_ledger_index)
 
 
 def get_stock_before(bin_id: UUID, ledger_index: int) -> Stock:
@@ -85,7 +101,6 @@ def get_stock_before(bin_id: UUID, ledger_index: int) -> Stock:
 
 
 def _insert_entry(entry: LedgerEntryRecord) -> None:
-    """A prebuilt INSERT holds the farm's lock for less time than the session's flush."""
     entry.created_at = datetime.now(UTC)
     values = entry.get_column_values()
     # PostgreSQL generates it.
@@ -107,16 +122,15 @@ def _apply_record(
     )
 
 
-def _store_stock(actor: Actor, bin_record: BinRecord, stock: Stock) -> None:
+def _store_stock(actor: Actor, bin_record: BinRecord, stock: Stock, ledger_index: int) -> None:
     check_capacity(stock, bin_record.capacity_bu, bin_record.id)
-    if stock.grain_type not in (None, bin_record.grain_type):
-        # As a subquery of the bin's UPDATE, the look-up costs no statement of its own.
-        bin_record.test_weight_lb_per_bu = (
-            select(GrainTypeRecord.default_test_weight)
-            .filter_by(farm_id=bin_record.farm_id, name=stock.grain_type)
-            .scalar_subquery()
-        )
-    bin_record.current_bu = stock.bushels
-    bin_record.grain_type = stock.grain_type
-    bin_record.moisture_pct = stock.moisture_pct
-    mark_bin_updated(bin_record, actor)
+    values = {
+        "current_bu": stock.bushels,
+        "grain_type": stock.grain_type,
+        "moisture_pct": stock.moisture_pct,
+        "last_ledger_index": ledger_index,
+        "updated_at": datetime.now(UTC),
+        "updated_by": actor.user_id,
+    }
+    execute_statement(UPDATE_STOCK, bin_id=bin_record.id, grain_name=stock.grain_type, **values)
+    db.session.expire(bin_record, [*values, "test_weight_lb_per_bu"])
