@@ -64,8 +64,10 @@ export function describeMutation(mutation: Mutation, bins: Bin[]): string {
       return `Delete ${mutation.name} from the map`
     case 'createBin':
       return `Set up ${mutation.body.name}`
-    case 'updateBin':
-      return `Edit ${mutation.body.testWeightLbPerBu ? 'the test weight of ' : ''}${getBinName(mutation.binId)}`
+    case 'updateBin': {
+      const name = getBinName(mutation.binId)
+      return mutation.body.testWeightLbPerBu ? `Edit the test weight of ${name}` : `Edit ${name}`
+    }
     case 'updateGrainType':
       return 'Edit a grain type'
     case 'deleteGrainType':
@@ -96,5 +98,6 @@ export function describeMutationValues(mutation: Mutation): string {
   if (mutation.type === 'createLoad') return describeTicket(mutation.body, mutation.body.direction)
   if (mutation.type !== 'correctLoad') return ''
   const { body, load } = mutation
-  return `Change to ${joinDetails([body.bushels ? formatBushels(body.bushels) : null, describeTicket(body, load.direction)])}`
+  const amount = body.bushels ? formatBushels(body.bushels) : null
+  return `Change to ${joinDetails([amount, describeTicket(body, load.direction)])}`
 }
